@@ -1,0 +1,14 @@
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the Chromium at CHROMIUM_PATH or on PATH. */
+export function getChromiumLaunchOptions(): { executablePath: string } {
+    const executablePath =
+        process.env.CHROMIUM_PATH ??
+        CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+    if (!executablePath) {
+        throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH, and CHROMIUM_PATH is not set`);
+    }
+    return { executablePath };
+}
