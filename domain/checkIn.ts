@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { MAX_SLEEP_HOURS, SLEEP_HOURS_STEP } from '@/constants/limits';
+import { calendarDateSchema, idSchema, instantSchema, multilineSchema, toOptional } from './fieldSchemas';
+
+const scoreSchema = z.int().min(1).max(5);
+
+export const checkInSchema = z.object({
+    id: idSchema,
+    clientId: idSchema,
+    date: calendarDateSchema,
+    mood: scoreSchema,
+    energy: scoreSchema,
+    sleepQuality: scoreSchema,
+    stress: scoreSchema,
+    sleepHours: toOptional(z.number().min(0).max(MAX_SLEEP_HOURS).multipleOf(SLEEP_HOURS_STEP)),
+    note: toOptional(multilineSchema),
+    copingToolIds: z.array(idSchema),
+    updatedAt: instantSchema,
+});
+export type CheckIn = z.infer<typeof checkInSchema>;
