@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+    useForm,
+    type DefaultValues,
+    type FieldErrors,
+    type FieldValues,
+    type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { useAnnounce } from './useAnnounce';
+
+export interface ValidatedForm<Input extends FieldValues, Output> extends UseFormReturn<
+    Input,
+    unknown,
+    Output
+> {
+    /**
+     * Validates, then awaits onValid, or announces the errors. A call made during another is ignored.
+     * Await mutateAsync in onValid: if it rejects, the query client shows the error and the form keeps its values.
+     */
+    submit: (onValid: (values: Output) => Promise<void> | void) => Promise<void>;
+}
+
+function listErrorMessages(errors: FieldErrors): string[] {
+    return Object.values(errors).flatMap((error) =>
+        typeof error?.message === 'string' ? [error.message] : [],
+    );
+}
+
+/** defaultValues are read once, at mount. */
+export function useValidatedForm<Input extends FieldValues, Output>(
+    schema: z.ZodType<Output, Input>,
+    defaultValues: DefaultValues<NoInfer<Input>>,
+): ValidatedForm<Input, Output> {
+    const announce = useAnnounce();
+    const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+    const isSubmittingRef = useRef(false);
+
+    async function submit(onValid: (values: Output) => Promise<void> | void): Promise<void> {
+        if (isSubmittingRef.current) {
+            return;
+        }
+        isSubmittingRef.current = true;
+        try {
+            await form.handleSubmit(onValid, (errors) => announce(listErrorMessages(errors).join('. ')))();
+        } catch {
+            // The query client has reported the failed mutation.
+        } finally {
+            isSubmittingRef.current = false;
+        }
+    }
+
+    return { ...form, submit };
+}
