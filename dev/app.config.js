@@ -1,0 +1,3 @@
+const { version } = require('../package.json');
+
+module.exports = { name: 'Evenstep', slug: 'evenstep-preview', version, platforms: ['web'] };
