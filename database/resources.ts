@@ -14,6 +14,14 @@ export function listResources(database: Database, clientId: string, today: strin
         .map((row) => ({ ...row, isOverdue: row.isOverdue === 1 }));
 }
 
+export function getResource(database: Database, resourceId: string): Resource | null {
+    return database.getFirstSync<Resource>('SELECT * FROM resources WHERE id = ?', [resourceId]);
+}
+
+export function deleteResource(database: Database, resourceId: string): void {
+    database.runSync('DELETE FROM resources WHERE id = ?', [resourceId]);
+}
+
 export function saveResource(database: Database, resource: Resource): void {
     upsertRow(database, 'resources', resourceSchema.parse(resource));
 }

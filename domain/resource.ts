@@ -51,3 +51,10 @@ export const resourceSchema = z.object({
     updatedAt: instantSchema,
 });
 export type Resource = z.infer<typeof resourceSchema>;
+
+/** Orders by need area, with closed resources last in each area, and otherwise keeps the order of resources. */
+export function sortResources<Item extends Resource>(resources: Item[]): Item[] {
+    const isClosed = (resource: Item): boolean => resource.status === 'closed';
+    const openFirst = [...resources.filter((resource) => !isClosed(resource)), ...resources.filter(isClosed)];
+    return NEED_AREAS.flatMap((needArea) => openFirst.filter((resource) => resource.needArea === needArea));
+}
