@@ -1,0 +1,2 @@
+/** In points: three quarters of an inch. */
+export const PAGE_MARGIN = 54;
