@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { MAX_WRAP_ENTRY_LENGTH } from '@/constants/limits';
+import { formatFullDate } from './dateFormat';
+import { toCalendarDate } from './dates';
 import { createTextSchema, idSchema, instantSchema, sortOrderSchema } from './fieldSchemas';
+import { createRequiredFormText } from './formSchemas';
 
 export const WRAP_SECTIONS = [
     'wellnessToolbox',
@@ -38,3 +41,21 @@ export const wrapEntrySchema = z.object({
     updatedAt: instantSchema,
 });
 export type WrapEntry = z.infer<typeof wrapEntrySchema>;
+
+export const wrapEntryFormSchema = z.object({ text: createRequiredFormText('Entry', MAX_WRAP_ENTRY_LENGTH) });
+export type WrapEntryFormValues = z.infer<typeof wrapEntryFormSchema>;
+
+export interface WrapContent {
+    /** Null until the first entry is added. */
+    plan: WrapPlan | null;
+    entries: WrapEntry[];
+}
+
+export function filterEntriesBySection(entries: WrapEntry[], section: WrapSection): WrapEntry[] {
+    return entries.filter((entry) => entry.section === section);
+}
+
+/** "Version of Jan 8, 2027". */
+export function formatWrapVersion(plan: WrapPlan): string {
+    return `Version of ${formatFullDate(toCalendarDate(plan.versionDate))}`;
+}

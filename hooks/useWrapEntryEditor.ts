@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import {
+    wrapEntryFormSchema,
+    type WrapEntry,
+    type WrapEntryFormValues,
+    type WrapSection,
+} from '@/domain/wrap';
+import { addWrapEntry, updateWrapEntry } from '@/services/wrapChanges';
+import { useConfirmation } from './useConfirmation';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useRecordMutation } from './useRecordMutation';
+import { useToast } from './useToast';
+import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
+
+type EditorTarget = { mode: 'add'; section: WrapSection } | { mode: 'edit'; entryId: string };
+
+export interface WrapEntryEditor {
+    form: ValidatedForm<WrapEntryFormValues, WrapEntryFormValues>;
+    isAdding: boolean;
+    editedEntry: WrapEntry | undefined;
+    startAdding: (section: WrapSection) => Promise<boolean>;
+    startEditing: (entry: WrapEntry) => Promise<boolean>;
+    /** Like startAdding and startEditing, it asks before discarding text and resolves false if the user declines. */
+    close: () => Promise<boolean>;
+    /** After an addition the editor stays open and empty, for the next entry. */
+    save: () => Promise<void>;
+}
+
+/** The one text field of the WRAP screen, which holds either a new entry or an existing one. */
+export function useWrapEntryEditor(clientId: string, entries: WrapEntry[]): WrapEntryEditor {
+    const showToast = useToast();
+    const { requestConfirmation } = useConfirmation();
+    const addEntry = useRecordMutation(addWrapEntry);
+    const updateEntry = useRecordMutation(updateWrapEntry);
+    const [target, setTarget] = useState<EditorTarget | null>(null);
+    const form = useValidatedForm(wrapEntryFormSchema, { text: '' });
+    const { reset } = form;
+    const { isDirty, isSubmitSuccessful } = form.formState;
+    const editedEntry =
+        target?.mode === 'edit' ? entries.find((entry) => entry.id === target.entryId) : undefined;
+    useLeaveGuard(isDirty);
+
+    useEffect(() => {
+        if (isSubmitSuccessful) {
+            reset({ text: '' });
+        }
+    }, [isSubmitSuccessful, reset]);
+
+    function confirmDiscard(): Promise<boolean> {
+        return requestConfirmation({
+            title: 'Discard what you typed?',
+            message: editedEntry
+                ? 'Your changes to this entry are not saved.'
+                : 'It has not been added to the plan.',
+            confirmLabel: 'Discard',
+            cancelLabel: 'Keep editing',
+            isDestructive: true,
+        });
+    }
+
+    async function changeTarget(nextTarget: EditorTarget | null, text = ''): Promise<boolean> {
+        if (isDirty && !(await confirmDiscard())) {
+            return false;
+        }
+        reset({ text });
+        setTarget(nextTarget);
+        return true;
+    }
+
+    async function saveValues({ text }: WrapEntryFormValues): Promise<void> {
+        if (target?.mode === 'add') {
+            await addEntry.mutateAsync({ clientId, section: target.section, text });
+            showToast('Entry added');
+            return;
+        }
+        if (editedEntry && text !== editedEntry.text) {
+            await updateEntry.mutateAsync({ ...editedEntry, text });
+            showToast('Entry saved');
+        }
+        setTarget(null);
+    }
+
+    return {
+        form,
+        isAdding: target?.mode === 'add',
+        editedEntry,
+        startAdding: (section) => changeTarget({ mode: 'add', section }),
+        startEditing: (entry) => changeTarget({ mode: 'edit', entryId: entry.id }, entry.text),
+        close: () => changeTarget(null),
+        save: () => form.submit(saveValues),
+    };
+}
