@@ -1,8 +1,11 @@
+import { format } from 'date-fns/format';
 import { z } from 'zod';
 import { MAX_SLEEP_HOURS, SLEEP_HOURS_STEP } from '@/constants/limits';
+import { toLocalDate } from './dates';
 import { calendarDateSchema, idSchema, instantSchema, multilineSchema, toOptional } from './fieldSchemas';
+import type { Metric } from './scores';
 
-const scoreSchema = z.int().min(1).max(5);
+export const scoreSchema = z.int().min(1).max(5);
 
 export const checkInSchema = z.object({
     id: idSchema,
@@ -18,3 +21,10 @@ export const checkInSchema = z.object({
     updatedAt: instantSchema,
 });
 export type CheckIn = z.infer<typeof checkInSchema>;
+
+export type CheckInScores = Pick<CheckIn, 'date' | Metric>;
+
+/** month is `YYYY-MM`. Returns "January", with the year when it differs from today's. */
+export function formatMonthHeading(month: string, today: string): string {
+    return format(toLocalDate(`${month}-01`), today.startsWith(month.slice(0, 4)) ? 'MMMM' : 'MMMM yyyy');
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, multilineSchema, requiredSingleLineSchema } from './fieldSchemas';
+import { formatCount } from './text';
 
 export const COPING_CATEGORIES = ['calming', 'grounding', 'social', 'physical', 'other'] as const;
 export type CopingCategory = (typeof COPING_CATEGORIES)[number];
@@ -21,3 +22,20 @@ export const copingToolSchema = z.object({
     updatedAt: instantSchema,
 });
 export type CopingTool = z.infer<typeof copingToolSchema>;
+
+export interface CopingToolWithUsage extends CopingTool {
+    /** The number of check-ins that list the tool. */
+    usageCount: number;
+}
+
+export function formatUsageCount(usageCount: number): string {
+    return usageCount === 0 ? 'Not in a check-in yet' : `Used in ${formatCount(usageCount, 'check-in')}`;
+}
+
+export function formatToolDeleteMessage(usageCount: number): string {
+    const usageText =
+        usageCount === 0
+            ? 'No check-in lists it.'
+            : `It will be removed from ${formatCount(usageCount, 'check-in')}. The scores there stay.`;
+    return `${usageText} Deleting cannot be undone.`;
+}

@@ -1,6 +1,8 @@
 export const METRICS = ['mood', 'energy', 'sleepQuality', 'stress'] as const;
 export type Metric = (typeof METRICS)[number];
 
+export const SCORES = [1, 2, 3, 4, 5];
+
 export const METRIC_LABELS: Record<Metric, string> = {
     mood: 'Mood',
     energy: 'Energy',
@@ -19,4 +21,9 @@ export const SCORE_WORDS: Record<Metric, string[]> = {
 /** "3 – okay". */
 export function formatScoreLabel(metric: Metric, score: number): string {
     return `${score} – ${SCORE_WORDS[metric][score - 1]}`;
+}
+
+/** "Mood 3 – okay". */
+export function formatMetricScore(metric: Metric, score: number): string {
+    return `${METRIC_LABELS[metric]} ${formatScoreLabel(metric, score)}`;
 }
