@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { countDaysBetween } from './dates';
 import {
     calendarDateSchema,
     idSchema,
@@ -17,6 +18,28 @@ export const GOAL_STATUS_LABELS: Record<GoalStatus, string> = {
     dropped: 'Dropped',
 };
 
+/** True for the statuses in which no more work on the goal is expected. */
+export function isFinishedStatus(status: GoalStatus): status is 'achieved' | 'dropped' {
+    return status === 'achieved' || status === 'dropped';
+}
+
+export const SMART_FIELDS = ['specific', 'measurable', 'achievable', 'relevant', 'targetDate'] as const;
+export type SmartField = (typeof SMART_FIELDS)[number];
+export const SMART_FIELD_LABELS: Record<SmartField, string> = {
+    specific: 'Specific',
+    measurable: 'Measurable',
+    achievable: 'Achievable',
+    relevant: 'Relevant',
+    targetDate: 'Time-bound target date',
+};
+export const SMART_FIELD_QUESTIONS: Record<SmartField, string> = {
+    specific: 'What exactly do you want to do?',
+    measurable: 'How will you know it is done?',
+    achievable: 'What makes it doable right now?',
+    relevant: 'Why does it matter to you?',
+    targetDate: 'When would you like to get there?',
+};
+
 export const goalSchema = z.object({
     id: idSchema,
     clientId: idSchema,
@@ -31,3 +54,11 @@ export const goalSchema = z.object({
     updatedAt: instantSchema,
 });
 export type Goal = z.infer<typeof goalSchema>;
+
+/** Sorts the earliest targetDate first, and goals without one last. */
+export function compareTargetDates(first: Goal, second: Goal): number {
+    if (first.targetDate === null || second.targetDate === null) {
+        return Number(first.targetDate === null) - Number(second.targetDate === null);
+    }
+    return countDaysBetween(second.targetDate, first.targetDate);
+}
