@@ -30,3 +30,18 @@ export const appointmentSchema = z.object({
     updatedAt: instantSchema,
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
+
+export interface AppointmentGroups {
+    /** Soonest first. */
+    upcoming: Appointment[];
+    /** Latest first. */
+    past: Appointment[];
+}
+
+/** appointments must be sorted by startsAt, earliest first. */
+export function groupAppointments(appointments: Appointment[], now: string): AppointmentGroups {
+    return {
+        upcoming: appointments.filter(({ startsAt }) => startsAt >= now),
+        past: appointments.filter(({ startsAt }) => startsAt < now).reverse(),
+    };
+}

@@ -1,10 +1,18 @@
 import { format } from 'date-fns/format';
 import type { Appointment } from './appointment';
-import { formatClockTime, formatFullDate } from './dateFormat';
+import { formatClockTime, formatDayWithWeekday, formatFullDate, type DateFormatContext } from './dateFormat';
 import { toCalendarDate, toClockTime } from './dates';
-import { formatNumber } from './text';
+import { formatList, formatNumber, joinDetails } from './text';
 
 const MAX_LISTED_EVENTS = 10;
+
+/** "Today · 2:00 PM" or "Tuesday, Jan 19 · 2:00 PM". */
+export function formatDayAndTime(instant: string, { today, is24Hour }: DateFormatContext): string {
+    return joinDetails([
+        formatDayWithWeekday(toCalendarDate(instant), today),
+        formatClockTime(toClockTime(instant), is24Hour),
+    ]);
+}
 
 /** "Tuesday, Jan 12, 2027 at 2:00 PM". */
 function formatFullInstant(instant: string, is24Hour: boolean): string {
@@ -31,4 +39,14 @@ export function formatEventList(appointments: Appointment[], is24Hour: boolean):
         );
     }
     return lines.join('\n');
+}
+
+/** Names what deleting the appointment removes. */
+export function formatDeleteWarning({ title, reminderLead, calendarEventId }: Appointment): string {
+    const itemNames = [
+        `“${title}”`,
+        ...(reminderLead === 'none' ? [] : ['its reminder']),
+        ...(calendarEventId === null ? [] : ['its calendar event']),
+    ];
+    return `This removes ${formatList(itemNames)}. It cannot be undone.`;
 }

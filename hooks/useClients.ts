@@ -1,19 +1,16 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { listCaseload } from '@/database/caseload';
-import { deleteClientRecords, getClient, saveClient } from '@/database/clients';
-import { countClientRecords, getClientSummary } from '@/database/clientSummary';
+import { getClientSummary } from '@/database/clientSummary';
+import { getEditedClient, type EditedClient } from '@/database/editedClient';
+import type { Appointment } from '@/domain/appointment';
 import type { CaseloadEntry } from '@/domain/caseload';
-import type { Client } from '@/domain/client';
-import type { ClientFormValues } from '@/domain/clientForm';
-import type { ClientRecordCounts, ClientSummary } from '@/domain/clientSummary';
-import { useRecordMutation } from './useRecordMutation';
+import type { ClientSummary } from '@/domain/clientSummary';
+import { deleteClient } from '@/services/deleteClient';
+import { saveClientDetails, type ClientChange } from '@/services/saveClientDetails';
+import { useDependencies } from './useDependencies';
+import { useEventRemovingMutation } from './useEventRemovingMutation';
 import { useEditorQuery, useScreenQuery } from './useScreenQuery';
 import { useNow } from './useTime';
-
-export interface EditedClient {
-    client: Client;
-    recordCounts: ClientRecordCounts;
-}
 
 export function useCaseload(): UseQueryResult<CaseloadEntry[]> {
     const now = useNow();
@@ -28,19 +25,18 @@ export function useClientSummary(clientId: string): UseQueryResult<ClientSummary
 }
 
 export function useEditedClient(clientId: string): UseQueryResult<EditedClient | null> {
-    return useEditorQuery(['client', clientId], (database) => {
-        const client = getClient(database, clientId);
-        return client && { client, recordCounts: countClientRecords(database, clientId) };
-    });
+    const { clock } = useDependencies();
+    return useEditorQuery(['client', clientId], (database) =>
+        getEditedClient(database, clientId, clock.getNow().toISOString()),
+    );
 }
 
-export function useSaveClient(clientId: string): UseMutationResult<void, Error, ClientFormValues> {
-    return useRecordMutation(({ database, now }, values: ClientFormValues) => {
-        const createdAt = getClient(database, clientId)?.createdAt ?? now;
-        saveClient(database, { ...values, id: clientId, createdAt, updatedAt: now });
-    });
+export function useSaveClient(clientId: string): UseMutationResult<Appointment[], Error, ClientChange> {
+    return useEventRemovingMutation((dependencies, change: ClientChange) =>
+        saveClientDetails(dependencies, clientId, change),
+    );
 }
 
-export function useDeleteClient(clientId: string): UseMutationResult<void, Error, void> {
-    return useRecordMutation(({ database }) => deleteClientRecords(database, clientId));
+export function useDeleteClient(clientId: string): UseMutationResult<Appointment[], Error, void> {
+    return useEventRemovingMutation((dependencies) => deleteClient(dependencies, clientId));
 }

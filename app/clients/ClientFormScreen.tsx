@@ -4,19 +4,16 @@ import { ClientFields } from '@/components/clients/ClientFields';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { QueryBoundary } from '@/components/shell/QueryBoundary';
+import type { EditedClient } from '@/database/editedClient';
 import { clientFormSchema, createClientFormValues, type ClientFormValues } from '@/domain/clientForm';
-import { formatRecordCounts } from '@/domain/clientSummary';
-import { useDeleteClient, useEditedClient, useSaveClient, type EditedClient } from '@/hooks/useClients';
-import { useConfirmation, type Choice } from '@/hooks/useConfirmation';
+import { useClientConfirmations } from '@/hooks/useClientConfirmations';
+import { useDeleteClient, useEditedClient, useSaveClient } from '@/hooks/useClients';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useToday } from '@/hooks/useTime';
 import { useToast } from '@/hooks/useToast';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { ScreenProps } from '@/types/routes';
-
-const DELETE_CHOICE: Choice<'delete'> = { value: 'delete', label: 'Delete client', variant: 'danger' };
-const CLOSE_CHOICE: Choice<'close'> = { value: 'close', label: 'Close client instead' };
 
 function NewClientForm(): ReactNode {
     const navigation = useNavigation();
@@ -27,7 +24,7 @@ function NewClientForm(): ReactNode {
     const saveMutation = useSaveClient(clientId);
 
     async function addClient(values: ClientFormValues): Promise<void> {
-        await saveMutation.mutateAsync(values);
+        await saveMutation.mutateAsync({ values });
         showToast('Client added');
         leaveScreen(() => navigation.dispatch(StackActions.replace('ClientHub', { clientId })));
     }
@@ -39,35 +36,29 @@ function NewClientForm(): ReactNode {
     );
 }
 
-function ExistingClientForm({ client, recordCounts }: EditedClient): ReactNode {
+function ExistingClientForm(editedClient: EditedClient): ReactNode {
+    const { client, upcomingAppointmentCount } = editedClient;
     const navigation = useNavigation();
     const showToast = useToast();
-    const { requestChoice } = useConfirmation();
+    const { requestDeleteChoice, requestAppointmentsChoice } = useClientConfirmations(editedClient);
     const form = useValidatedForm(clientFormSchema, client);
     const leaveScreen = useLeaveGuard(form.formState.isDirty);
     const saveMutation = useSaveClient(client.id);
     const deleteMutation = useDeleteClient(client.id);
 
     async function saveChanges(values: ClientFormValues): Promise<void> {
-        await saveMutation.mutateAsync(values);
+        const isClosing = values.status === 'closed' && client.status !== 'closed';
+        const choice = isClosing && upcomingAppointmentCount > 0 ? await requestAppointmentsChoice() : 'keep';
+        if (choice === null) {
+            return;
+        }
+        await saveMutation.mutateAsync({ values, shouldDeleteUpcomingAppointments: choice === 'delete' });
         showToast('Client saved');
         leaveScreen();
     }
 
     async function confirmDelete(): Promise<void> {
-        const countsText = formatRecordCounts(recordCounts);
-        const canClose = client.status !== 'closed';
-        const choice = await requestChoice({
-            title: `Delete ${client.displayName}?`,
-            message: [
-                countsText && `This also deletes ${countsText}.`,
-                'It cannot be undone.',
-                canClose && 'Closing the client keeps their records.',
-            ]
-                .filter(Boolean)
-                .join(' '),
-            choices: canClose ? [CLOSE_CHOICE, DELETE_CHOICE] : [DELETE_CHOICE],
-        });
+        const choice = await requestDeleteChoice();
         if (choice === 'close') {
             await form.submit((values) => saveChanges({ ...values, status: 'closed' }));
         } else if (choice === 'delete') {

@@ -1,0 +1,70 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { AppointmentActions } from '@/components/appointments/AppointmentActions';
+import { AppointmentBanners } from '@/components/appointments/AppointmentBanners';
+import { AppointmentSummary } from '@/components/appointments/AppointmentSummary';
+import { DeleteButton } from '@/components/forms/DeleteButton';
+import { QueryBoundary } from '@/components/shell/QueryBoundary';
+import { ScrollScreen } from '@/components/shell/ScrollScreen';
+import type { Appointment } from '@/domain/appointment';
+import { formatDeleteWarning } from '@/domain/appointmentText';
+import { useAppointmentDetail, useDeleteAppointment } from '@/hooks/useAppointments';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useToast } from '@/hooks/useToast';
+import type { ScreenProps } from '@/types/routes';
+
+export function AppointmentDetailScreen({ navigation, route }: ScreenProps<'AppointmentDetail'>): ReactNode {
+    const { appointmentId, notices = [] } = route.params;
+    const showToast = useToast();
+    const { requestConfirmation } = useConfirmation();
+    const deleteMutation = useDeleteAppointment();
+    const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+    // A save or a tapped reminder reuses this screen with new params, and its banners are at the top.
+    useEffect(() => {
+        scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    }, [route.params]);
+
+    async function confirmDelete(appointment: Appointment): Promise<void> {
+        const isConfirmed = await requestConfirmation({
+            title: 'Delete this appointment?',
+            message: formatDeleteWarning(appointment),
+            confirmLabel: 'Delete',
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            deleteMutation.mutate(appointment.id, {
+                onSuccess: () => {
+                    showToast('Appointment deleted');
+                    navigation.goBack();
+                },
+            });
+        }
+    }
+
+    return (
+        <QueryBoundary query={useAppointmentDetail(appointmentId)} recordName="appointment">
+            {({ appointment, client }) => (
+                <ScrollScreen
+                    scrollViewRef={scrollViewRef}
+                    subtitle={client.displayName}
+                    headerActions={[
+                        {
+                            label: 'Edit',
+                            onPress: () =>
+                                navigation.navigate('AppointmentForm', {
+                                    clientId: client.id,
+                                    appointmentId: appointment.id,
+                                }),
+                        },
+                    ]}
+                >
+                    <AppointmentBanners appointment={appointment} saveNotices={notices} />
+                    <AppointmentSummary appointment={appointment} />
+                    <AppointmentActions appointment={appointment} client={client} />
+                    <DeleteButton label="Delete appointment" onPress={() => confirmDelete(appointment)} />
+                </ScrollScreen>
+            )}
+        </QueryBoundary>
+    );
+}
