@@ -90,12 +90,12 @@ function SharePlans({ plans, planKind }: SharePlansProps): ReactNode {
                             </AppText>
                         </View>
                     )}
-                    {hasSelection && <HandoutActions handout={handout} />}
                 </>
             }
             sections={[{ items: listHandoutParagraphs(handout) }]}
             getKey={(paragraph) => paragraph.key}
             renderItem={(paragraph) => <ParagraphPreview paragraph={paragraph} />}
+            footer={hasSelection && <HandoutActions handout={handout} />}
             emptyState={NO_SELECTION_STATE}
         />
     );
