@@ -1,4 +1,4 @@
-/** A draggable list mounts every row, so a long section is shown one page at a time. */
+/** A draggable list mounts every row, so a long section shows a page of consecutive entries from any index. */
 import { formatNumber } from './text';
 
 export const WRAP_PAGE_SIZE = 20;
@@ -10,18 +10,18 @@ export interface Page {
     entryCount: number;
 }
 
-/** The page that contains entryIndex, or the last page when entryIndex >= entryCount. */
-export function getPage(entryIndex: number, entryCount: number): Page {
-    const clampedIndex = Math.max(0, Math.min(entryIndex, entryCount - 1));
-    const startIndex = clampedIndex - (clampedIndex % WRAP_PAGE_SIZE);
+/** Clamps requestedStartIndex so that the page is full whenever entryCount allows. */
+export function getPage(requestedStartIndex: number, entryCount: number): Page {
+    const startIndex = Math.max(0, Math.min(requestedStartIndex, entryCount - WRAP_PAGE_SIZE));
     return { startIndex, endIndex: Math.min(startIndex + WRAP_PAGE_SIZE, entryCount), entryCount };
 }
 
-/** "Entries 21 to 40 of 1,000", or "Entry 21 of 21". */
+/** The start index nearest to startIndex whose page contains entryIndex, so that a moved row stays on screen. */
+export function getStartIndexContaining(startIndex: number, entryIndex: number): number {
+    return Math.min(entryIndex, Math.max(startIndex, entryIndex - WRAP_PAGE_SIZE + 1));
+}
+
+/** "Entries 21 to 40 of 1,000". */
 export function formatPageRange({ startIndex, endIndex, entryCount }: Page): string {
-    const range =
-        endIndex - startIndex === 1
-            ? `Entry ${formatNumber(endIndex)}`
-            : `Entries ${formatNumber(startIndex + 1)} to ${formatNumber(endIndex)}`;
-    return `${range} of ${formatNumber(entryCount)}`;
+    return `Entries ${formatNumber(startIndex + 1)} to ${formatNumber(endIndex)} of ${formatNumber(entryCount)}`;
 }

@@ -18,7 +18,7 @@ export interface ToolbarAction {
 export function Toolbar({ actions }: { actions: ToolbarAction[] }): ReactNode {
     const isLargeText = useIsLargeText();
     return (
-        <View className={joinClassNames('gap-1.5 px-3 pb-3', !isLargeText && 'flex-row flex-wrap')}>
+        <View className={joinClassNames('gap-1 px-4 pb-3', !isLargeText && 'flex-row flex-wrap')}>
             {actions.map(({ label, icon, isDisabled = false, isDestructive = false, onPress }) => {
                 const color = isDestructive ? 'danger' : 'accent';
                 return (
@@ -28,13 +28,13 @@ export function Toolbar({ actions }: { actions: ToolbarAction[] }): ReactNode {
                         disabled={isDisabled}
                         onPress={onPress}
                         className={joinClassNames(
-                            'grow items-center justify-center gap-0.5 rounded-field border border-outline px-1.5 py-2',
+                            'grow items-center justify-center gap-0.5 rounded-field border border-outline px-1 py-2',
                             isDestructive ? 'bg-danger-tint' : 'bg-accent-tint',
                             isDisabled && 'opacity-40',
                         )}
                     >
                         {!isLargeText && <Icon icon={icon} size={18} color={color} />}
-                        <AppText variant="detail" weight="semibold" color={color} className="text-center">
+                        <AppText variant="caption" weight="semibold" color={color} className="text-center">
                             {label}
                         </AppText>
                     </Touchable>

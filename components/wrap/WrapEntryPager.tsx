@@ -4,15 +4,14 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatPageRange, getPage, type Page } from '@/domain/wrapPages';
+import { formatPageRange, getPage, WRAP_PAGE_SIZE, type Page } from '@/domain/wrapPages';
 import { useAnnounce } from '@/hooks/useAnnounce';
 import { AppText } from '../ui/AppText';
 import { Toolbar } from './Toolbar';
 
 interface WrapEntryPagerProps {
     page: Page;
-    /** Receives an entry index on the requested page. */
-    onChange: (entryIndex: number) => void;
+    onChange: (startIndex: number) => void;
 }
 
 export function WrapEntryPager({ page, onChange }: WrapEntryPagerProps): ReactNode {
@@ -21,9 +20,9 @@ export function WrapEntryPager({ page, onChange }: WrapEntryPagerProps): ReactNo
     const isFirstPage = startIndex === 0;
     const isLastPage = endIndex === entryCount;
 
-    function showPage(entryIndex: number): void {
-        onChange(entryIndex);
-        announce(formatPageRange(getPage(entryIndex, entryCount)));
+    function showPage(requestedStartIndex: number): void {
+        onChange(requestedStartIndex);
+        announce(formatPageRange(getPage(requestedStartIndex, entryCount)));
     }
 
     if (isFirstPage && isLastPage) {
@@ -46,7 +45,7 @@ export function WrapEntryPager({ page, onChange }: WrapEntryPagerProps): ReactNo
                         label: 'Previous',
                         icon: ChevronLeft,
                         isDisabled: isFirstPage,
-                        onPress: () => showPage(startIndex - 1),
+                        onPress: () => showPage(startIndex - WRAP_PAGE_SIZE),
                     },
                     {
                         label: 'Next',
@@ -58,7 +57,7 @@ export function WrapEntryPager({ page, onChange }: WrapEntryPagerProps): ReactNo
                         label: 'Last',
                         icon: ChevronsRight,
                         isDisabled: isLastPage,
-                        onPress: () => showPage(entryCount - 1),
+                        onPress: () => showPage(entryCount - WRAP_PAGE_SIZE),
                     },
                 ]}
             />

@@ -50,7 +50,7 @@ export function WrapSectionCard({
                         {title}
                     </AppText>
                     <View className="flex-row items-center justify-between gap-3">
-                        <AppText weight="medium" color="muted" className="shrink">
+                        <AppText variant="detail" weight="medium" color="muted" className="shrink">
                             {isLargeText ? countLabel : formatNumber(entryCount)}
                         </AppText>
                         <Icon icon={isExpanded ? ChevronUp : ChevronDown} />

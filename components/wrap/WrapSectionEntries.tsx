@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import type { WrapEntry, WrapSection } from '@/domain/wrap';
-import { getPage } from '@/domain/wrapPages';
+import { getPage, getStartIndexContaining } from '@/domain/wrapPages';
 import { WRAP_PROMPTS } from '@/domain/wrapPrompts';
 import { useWrapEntryActions } from '@/hooks/useWrapEntryActions';
 import type { WrapEntryEditor } from '@/hooks/useWrapEntryEditor';
@@ -38,16 +38,21 @@ export function WrapSectionEntries({
     scrollViewRef,
 }: WrapSectionEntriesProps): ReactNode {
     const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
-    // The page shown is the one that contains this index. Infinity follows the last entry as entries are added.
-    const [anchorIndex, setAnchorIndex] = useState(0);
-    const { moveEntry, deleteEntry, failedMoveCount } = useWrapEntryActions(entries.length, setAnchorIndex);
+    // Infinity keeps the last page shown while entries are added.
+    const [startIndex, setStartIndex] = useState(0);
+    const { moveEntry, deleteEntry, failedMoveCount } = useWrapEntryActions(entries.length, (entryIndex) =>
+        setStartIndex((currentIndex) => getStartIndexContaining(currentIndex, entryIndex)),
+    );
     const { editedEntry } = editor;
-    const page = getPage(editedEntry ? entries.indexOf(editedEntry) : anchorIndex, entries.length);
+    const page = getPage(
+        editedEntry ? getStartIndexContaining(startIndex, entries.indexOf(editedEntry)) : startIndex,
+        entries.length,
+    );
 
     async function startAdding(): Promise<void> {
         if (await editor.startAdding(section)) {
             setSelectedEntryId(null);
-            setAnchorIndex(Infinity);
+            setStartIndex(Infinity);
         }
     }
 
@@ -79,7 +84,7 @@ export function WrapSectionEntries({
 
     return (
         <>
-            {!editedEntry && <WrapEntryPager page={page} onChange={setAnchorIndex} />}
+            {!editedEntry && <WrapEntryPager page={page} onChange={setStartIndex} />}
             {entries.length > 0 && (
                 <SortableEntryList
                     // The list keeps the dropped order itself, so it is remounted when that order was not saved.
