@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Share from 'lucide-react-native/icons/share';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import type { AppointmentDetail } from '@/database/appointments';
 import { createRepeatedFormValues } from '@/domain/appointmentForm';
@@ -8,7 +9,6 @@ import { formatAppointmentForSharing, formatDayAndTime } from '@/domain/appointm
 import { toCalendarDate, toClockTime, toInstant } from '@/domain/dates';
 import { useTextActions } from '@/hooks/useTextActions';
 import { useDateFormatContext, useNow } from '@/hooks/useTime';
-import { Avatar } from '../clients/Avatar';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -53,7 +53,7 @@ export function AppointmentActions({ appointment, client }: AppointmentDetail): 
             <ListRow
                 title={client.displayName}
                 details={['Goals, plans and notes']}
-                leading={<Avatar clientId={clientId} displayName={client.displayName} />}
+                leading={<IconTile icon={UserRound} tone="violet" />}
                 onPress={() => navigation.navigate('ClientHub', { clientId })}
             />
         </RowGroup>

@@ -39,7 +39,7 @@ function ReminderField({ control }: AppointmentFieldsProps): ReactNode {
             />
             {state === 'upcoming' && (
                 <AppText variant="detail" color="muted">
-                    Your lock screen will show “{formatReminderTitle(source, { isTitleShown, is24Hour })}”.
+                    {`Your lock screen will show:\n“${formatReminderTitle(source, { isTitleShown, is24Hour })}”`}
                 </AppText>
             )}
             {state === 'passed' && (
