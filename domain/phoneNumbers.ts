@@ -6,15 +6,16 @@ export interface PhoneNumber {
 }
 
 const SEPARATOR = '[ \\u00a0.\\u2010-\\u2015-]';
-const NUMBER_START = '(?<![\\w$+]|\\d[.-])';
-const NUMBER_END = '(?!\\d|[.-]\\d)';
-const NOT_AFTER_IDENTIFIER_LABEL =
-    '(?<!\\b(?:suite|ste|apt|unit|room|rm|box|case|claim|account|id|npi)\\b(?: number| no)?[ .:#]{0,4})';
+const NUMBER_START = '(?<![\\w$+=]|\\d[.-]|[a-z]/)';
+const NUMBER_END = '(?![\\d@]|[.-]\\d)';
+// "Suite 200 555-0142" and "Case #2025550142" have ten digits, but no area code.
+const ROOM_NUMBER = '(?<=\\b(?:suite|ste|apt|unit|room|rm|box)[ .:#]{1,3})\\d{3} \\d{3}[.-]';
+const IDENTIFIER = '(?<=\\b(?:case|claim|account|id|npi)(?: number| no)?[ .:#]{1,4})\\d{10}';
 
 const AREA_CODE = `(?:\\([2-9]\\d\\d\\)${SEPARATOR}?|[2-9]\\d\\d(?:${SEPARATOR}|/)?)`;
 const NATIONAL_NUMBER = `(?:\\+?1${SEPARATOR}?)?(${AREA_CODE}\\d{3}${SEPARATOR}?\\d{4}|8\\d\\d-\\d{3}-[a-z]{4}\\b)`;
 const INTERNATIONAL_NUMBER = `(\\+[2-9](?:${SEPARATOR}?\\d){7,14})`;
-const EXTENSION = '(?:,? ?\\(?(?:x|ext|extension)[.:]? ?(\\d{1,6}))?';
+const EXTENSION = '(?:,? ?\\(?(?:x|ext|extension|#)[.:]? ?(\\d{1,6}))?';
 
 // 211 is also a street or room number, so it needs hyphens, a preceding verb or a clause of its own.
 const SERVICE_CODE = '(?:[2-9]11|988)';
@@ -25,7 +26,7 @@ const SERVICE_NUMBER = [
 ].join('|');
 
 const PHONE_NUMBER_PATTERN = new RegExp(
-    `${NUMBER_START}${NOT_AFTER_IDENTIFIER_LABEL}` +
+    `${NUMBER_START}(?!${ROOM_NUMBER}|${IDENTIFIER})` +
         `(?:${NATIONAL_NUMBER}|${INTERNATIONAL_NUMBER}|(${SERVICE_NUMBER}))${NUMBER_END}${EXTENSION}`,
     'gim',
 );

@@ -37,7 +37,7 @@ function ResourceForm({ client, resource }: EditedResource): ReactNode {
             title: `Delete ${provider}?`,
             message:
                 'Its contact, next step and follow-up date go with it. To keep them, set the status to Closed.',
-            confirmLabel: 'Delete resource',
+            confirmLabel: 'Delete',
             isDestructive: true,
         });
         if (isConfirmed) {
