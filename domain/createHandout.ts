@@ -2,7 +2,7 @@ import type { ActionStep } from './actionStep';
 import { COPING_CATEGORY_LABELS, type CopingTool } from './copingTool';
 import { formatFullDate } from './dateFormat';
 import { toCalendarDate } from './dates';
-import { GOAL_STATUS_LABELS, type Goal, type GoalStatus } from './goal';
+import { GOAL_STATUS_LABELS, SMART_FIELD_LABELS, type Goal, type GoalStatus } from './goal';
 import { formatGoalProgress } from './goalProgress';
 import {
     PLAN_KIND_LABELS,
@@ -58,10 +58,10 @@ function createGoalBlock(goal: Goal, actionSteps: ActionStep[]): HandoutBlock {
                 steps.length > 0 && formatGoalProgress(steps),
             ]),
         },
-        { label: 'Specific', text: goal.specific },
-        { label: 'Measurable', text: goal.measurable },
-        { label: 'Achievable', text: goal.achievable },
-        { label: 'Relevant', text: goal.relevant },
+        { label: SMART_FIELD_LABELS.specific, text: goal.specific },
+        { label: SMART_FIELD_LABELS.measurable, text: goal.measurable },
+        { label: SMART_FIELD_LABELS.achievable, text: goal.achievable },
+        { label: SMART_FIELD_LABELS.relevant, text: goal.relevant },
         createDateLine('Target date', goal.targetDate),
         ...steps.map(createStepLine),
     ]);
