@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Backup } from '@/domain/backup/backupFile';
 import type { ImportMode } from '@/domain/backup/importPlan';
-import { describeReplaceLosses } from '@/domain/backup/importText';
+import { formatReplaceWarning } from '@/domain/backup/importText';
 import { formatRejection } from '@/domain/backup/rejection';
 import { isDiskFullError } from '@/domain/errorMessages';
 import { importBackup, type CompletedImport } from '@/services/importBackup';
@@ -68,12 +68,12 @@ export function useImportBackup(onImported: () => void): ImportFlow {
     }
 
     async function confirmReplace(review: BackupReview): Promise<boolean> {
-        const [firstLoss] = describeReplaceLosses(review.replace);
+        const message = formatReplaceWarning(review.replace);
         const isConfirmed =
-            firstLoss === undefined ||
+            message === null ||
             (await requestConfirmation({
                 title: 'Replace this phone’s records?',
-                message: `${firstLoss} This cannot be undone.`,
+                message,
                 confirmLabel: 'Replace records',
                 isDestructive: true,
             }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { BusyScreen } from '@/components/backup/BusyScreen';
 import { EraseForm } from '@/components/backup/EraseForm';
 import { QueryBoundary } from '@/components/shell/QueryBoundary';
@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/types/routes';
 
 export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>): ReactNode {
     const query = useScreenQuery(['recordCounts'], countStoredRecords);
+    const [confirmationText, setConfirmationText] = useState('');
     const discardCachedRecords = useDiscardCachedRecords();
     const { busyMessage, erase } = useEraseAllData(() => {
         discardCachedRecords();
@@ -21,7 +22,14 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>): React
     }
     return (
         <QueryBoundary query={query}>
-            {(counts) => <EraseForm counts={counts} onErase={erase} />}
+            {(counts) => (
+                <EraseForm
+                    counts={counts}
+                    confirmationText={confirmationText}
+                    onChangeText={setConfirmationText}
+                    onErase={erase}
+                />
+            )}
         </QueryBoundary>
     );
 }

@@ -6,7 +6,6 @@ import { formatRecordCount } from '@/domain/backup/recordNames';
 import { formatClockTime, formatFullDate } from '@/domain/dateFormat';
 import { toCalendarDate, toClockTime } from '@/domain/dates';
 import { RECORD_TYPES } from '@/domain/recordSet';
-import { joinDetails } from '@/domain/text';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { useDateFormatContext } from '@/hooks/useTime';
 import { AppText } from '../ui/AppText';
@@ -25,7 +24,7 @@ export function BackupFileCard({ backup, fileName }: { backup: Backup; fileName:
                 icon={FileCheck}
                 tone="success"
                 title={`Backup from ${formatFullDate(toCalendarDate(exportedAt))}`}
-                detail={joinDetails([formatClockTime(toClockTime(exportedAt), is24Hour), fileName])}
+                detail={`Exported at ${formatClockTime(toClockTime(exportedAt), is24Hour)}\n${fileName}`}
             />
             <View accessible className="flex-row flex-wrap gap-y-1 px-4 py-3">
                 {listedTypes.map((type) => (

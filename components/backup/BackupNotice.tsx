@@ -27,7 +27,7 @@ export function BackupNotice(): ReactNode {
             tone="warning"
             icon={ShieldAlert}
             message={message}
-            action={{ label: busyMessage ?? 'Export backup', onPress: exportBackup }}
+            action={{ label: busyMessage ?? 'Export backup', onPress: () => void exportBackup() }}
             onDismiss={() => updateDeviceState.mutate({ backupNoticeDismissedAt: now })}
         />
     );

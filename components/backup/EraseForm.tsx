@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ERASE_CONFIRMATION_TEXT } from '@/constants/backup';
 import { formatCountsByType } from '@/domain/backup/recordNames';
 import type { RecordCounts } from '@/domain/recordSet';
@@ -18,8 +18,14 @@ import { FactList } from './FactList';
 
 const FIELD_LABEL = `Type ${ERASE_CONFIRMATION_TEXT} to confirm`;
 
-export function EraseForm({ counts, onErase }: { counts: RecordCounts; onErase: () => void }): ReactNode {
-    const [confirmationText, setConfirmationText] = useState('');
+interface EraseFormProps {
+    counts: RecordCounts;
+    confirmationText: string;
+    onChangeText: (confirmationText: string) => void;
+    onErase: () => void;
+}
+
+export function EraseForm({ counts, confirmationText, onChangeText, onErase }: EraseFormProps): ReactNode {
     return (
         <ScrollScreen
             footer={
@@ -72,7 +78,7 @@ export function EraseForm({ counts, onErase }: { counts: RecordCounts; onErase: 
                 <TextBox
                     label={FIELD_LABEL}
                     value={confirmationText}
-                    onChangeText={setConfirmationText}
+                    onChangeText={onChangeText}
                     autoCapitalize="characters"
                     autoCorrect={false}
                 />

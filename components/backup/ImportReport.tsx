@@ -59,8 +59,8 @@ export function ImportReport({ result, onDone }: { result: CompletedImport; onDo
             </View>
             <FactList facts={facts} />
             <AppText variant="detail" color="muted" className="px-1">
-                No calendar events were added. Reminders are set for upcoming appointments when notifications
-                are allowed in Settings.
+                No calendar events were added. Upcoming appointments get their reminders if notifications are
+                on.
             </AppText>
         </ScrollScreen>
     );

@@ -38,7 +38,7 @@ export function ImportRefusal({
             <EmptyState icon={FileX} tone="danger" title={REFUSAL_TITLE} message={message}>
                 <AppButton label="Choose another file" icon={FolderOpen} onPress={onChooseFile} />
                 <AppText variant="detail" color="muted" className="pt-1 text-center">
-                    Your records have not changed.
+                    Your records have not changed. If this file was edited or damaged, try another export.
                 </AppText>
             </EmptyState>
         </ScrollScreen>

@@ -121,12 +121,20 @@ test('after Replace, neither the old client nor the search text is left in any s
     expect(await screen.findByRole('button', { name: /^José M\./ })).toBeOnTheScreen();
 });
 
+test('Replace asks first, with the number of records that it removes', async () => {
+    await openReview();
+
+    await pressButton('Replace');
+
+    expect(screen.getByText('This removes 2 records on this phone. It cannot be undone.')).toBeOnTheScreen();
+    expect(findInaccessibleControls()).toEqual([]);
+});
+
 test('cancelling the Replace confirmation changes nothing', async () => {
     const dependencies = await openReview();
     const expectedState = getPhoneState(dependencies);
 
     await pressButton('Replace');
-    expect(findInaccessibleControls()).toEqual([]);
     await pressButton('Cancel');
 
     expect(getPhoneState(dependencies)).toEqual(expectedState);
