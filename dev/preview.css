@@ -90,11 +90,11 @@ body:not(.started) #root::after {
 }
 
 .switch__thumb {
-    inset-inline: 2px auto;
+    inset-inline: 2px auto !important;
 }
 
 [role='switch'][aria-checked='true'] .switch__thumb {
-    inset-inline: auto 2px;
+    inset-inline: auto 2px !important;
 }
 
 .date-time-input {
@@ -160,4 +160,9 @@ h1:empty {
 #root select::picker-icon {
     font-size: 12px;
     color: var(--muted);
+}
+
+/* Takes what the lock covers out of the browser's tab order. */
+[aria-hidden='true'].opacity-0 * {
+    visibility: hidden !important;
 }

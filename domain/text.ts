@@ -32,10 +32,12 @@ export function sanitizeInputText(text: string, isMultiline: boolean): string {
     return isMultiline ? storableText : storableText.replace(/[\r\n]+/g, ' ');
 }
 
-/** The start of text on one line, ending in "…" when it is longer than maxLength code points. */
+/** The start of text on one line. Past maxLength code points it ends in "…", after a whole word if it can. */
 export function createExcerpt(text: string, maxLength: number): string {
     const characters = [...text.replace(/\s+/g, ' ').trim()];
-    return characters.length > maxLength
-        ? `${characters.slice(0, maxLength).join('').trimEnd()}…`
-        : characters.join('');
+    if (characters.length <= maxLength) {
+        return characters.join('');
+    }
+    const lastSpaceIndex = characters.lastIndexOf(' ', maxLength);
+    return `${characters.slice(0, lastSpaceIndex > maxLength / 2 ? lastSpaceIndex : maxLength).join('')}…`;
 }

@@ -11,7 +11,7 @@ export interface ChoiceRequest<Value extends string = string> {
     title: string;
     message?: string;
     choices: Choice<Value>[];
-    /** Defaults to "Cancel". */
+    /** Defaults to "Cancel". With no choices and a label such as "OK", the dialog is a notice. */
     cancelLabel?: string;
 }
 

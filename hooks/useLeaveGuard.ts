@@ -2,24 +2,26 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useConfirmation } from './useConfirmation';
 
-/** Runs navigate (by default, goBack) without asking. Only the first call has an effect. */
+/** Runs navigate (by default, goBack) without asking. It acts once, and only while the screen is on top. */
 export type LeaveScreen = (navigate?: () => void) => void;
 
-/** Asks before the screen is removed while hasUnsavedChanges is true. */
-export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveScreen {
-    const navigation = useNavigation();
+export function useConfirmDiscard(): () => Promise<boolean> {
     const { requestConfirmation } = useConfirmation();
-    const isLeavingRef = useRef(false);
-
-    function confirmDiscard(): Promise<boolean> {
-        return requestConfirmation({
+    return () =>
+        requestConfirmation({
             title: 'Discard your changes?',
             message: 'What you entered here has not been saved.',
             confirmLabel: 'Discard',
             cancelLabel: 'Keep editing',
             isDestructive: true,
         });
-    }
+}
+
+/** Asks before the screen is removed while hasUnsavedChanges is true. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveScreen {
+    const navigation = useNavigation();
+    const confirmDiscard = useConfirmDiscard();
+    const isLeavingRef = useRef(false);
 
     usePreventRemove(hasUnsavedChanges, ({ data }) => {
         if (isLeavingRef.current) {
@@ -30,7 +32,7 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): LeaveScreen {
     });
 
     return (navigate = () => navigation.goBack()) => {
-        if (!isLeavingRef.current) {
+        if (!isLeavingRef.current && navigation.isFocused()) {
             isLeavingRef.current = true;
             navigate();
         }

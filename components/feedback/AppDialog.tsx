@@ -5,9 +5,10 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '@/constants/layout';
+import { ANIMATION_DURATION_MS } from '@/constants/timeouts';
 import { useDependencies } from '@/hooks/useDependencies';
 import { changeOpenDialogCount } from '@/stores/dialogStore';
-import { useIsLocked } from '@/stores/lockStore';
+import { useIsLocked, useLockStore } from '@/stores/lockStore';
 import { AppText } from '../ui/AppText';
 import { useFadeAnimation } from './useFadeAnimation';
 
@@ -31,13 +32,14 @@ function DialogBody({ title, message, children }: Omit<AppDialogProps, 'onDismis
         Math.max(insets.bottom, keyboardHeight) -
         2 * SCREEN_PADDING;
 
+    // A view cannot take focus until it has faded in.
     useEffect(() => {
-        const frameId = requestAnimationFrame(() => {
+        const timeoutId = setTimeout(() => {
             if (titleRef.current && !isLocked) {
                 accessibility.moveFocus(titleRef.current);
             }
-        });
-        return () => cancelAnimationFrame(frameId);
+        }, ANIMATION_DURATION_MS);
+        return () => clearTimeout(timeoutId);
     }, [accessibility, isLocked]);
 
     return (
@@ -78,8 +80,14 @@ export function AppDialog({ onDismiss, ...bodyProps }: AppDialogProps): ReactNod
         return () => changeOpenDialogCount(-1);
     }, []);
 
+    function dismissUnlessLocked(): void {
+        if (!useLockStore.getState().isLocked) {
+            onDismissRef.current();
+        }
+    }
+
     return (
-        <Dialog isOpen onOpenChange={() => onDismissRef.current()} className="absolute">
+        <Dialog isOpen onOpenChange={dismissUnlessLocked} className="absolute">
             {/* A full-window overlay would draw above the lock screen on iOS. */}
             <Dialog.Portal
                 disableFullWindowOverlay

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatClockTime, formatDayWithWeekday } from '@/domain/dateFormat';
 import { toClockTime } from '@/domain/dates';
 import { useDependencies } from '@/hooks/useDependencies';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { useDateFormatContext } from '@/hooks/useTime';
 import type { DateTimePickerProps } from '@/types/device';
 import { FieldButton } from '../ui/FieldButton';
@@ -34,6 +35,7 @@ export function DateTimeInput({
     const { DateTimePicker, clock } = useDependencies();
     const { today, is24Hour } = useDateFormatContext();
     const { isOpen, openPicker, closePicker } = usePickerState();
+    const isLargeText = useIsLargeText();
     const { mode, label } = pickerProps;
     const isDate = mode === 'date';
 
@@ -45,7 +47,7 @@ export function DateTimeInput({
     }
 
     return (
-        <View className="flex-row items-center">
+        <View className={isLargeText ? undefined : 'flex-row items-center'}>
             <FieldButton
                 label={label}
                 valueText={formatValue()}

@@ -82,7 +82,6 @@ function DropdownPicker<Value extends string>({
         <View className="min-h-12 justify-center overflow-hidden rounded-field border border-field-border bg-surface">
             {!isLocked && (
                 <Picker
-                    accessibilityRole="combobox"
                     accessibilityLabel={label}
                     prompt={label}
                     selectedValue={value}

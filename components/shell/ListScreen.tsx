@@ -5,6 +5,7 @@ import { useIsLargeText } from '@/hooks/useTextScale';
 import { CardSegment } from '../ui/Card';
 import { SectionHeading } from '../ui/SectionHeading';
 import { FloatingButton } from './FloatingButton';
+import { FooterBar } from './FooterBar';
 import { flattenSections, type ListEntry, type ListSection } from './listSections';
 import { ScreenIntro, type ScreenFrameProps } from './ScreenIntro';
 import { useContentPadding } from './useContentPadding';
@@ -21,6 +22,8 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
     header?: ReactNode;
     /** Shown under the header when there are no items. */
     emptyState?: ReactElement;
+    /** Stays under the list. At large text it follows the header. */
+    footer?: ReactNode;
     onEndReached?: () => void;
 }
 
@@ -32,10 +35,12 @@ export function ListScreen<Item>({
     hasSeparateCards = false,
     header,
     emptyState,
+    footer,
     onEndReached,
     ...frameProps
 }: ListScreenProps<Item>): ReactNode {
-    const floatingAction = useIsLargeText() ? undefined : frameProps.floatingAction;
+    const isLargeText = useIsLargeText();
+    const floatingAction = isLargeText ? undefined : frameProps.floatingAction;
     const padding = useContentPadding(floatingAction !== undefined);
 
     function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
@@ -67,6 +72,7 @@ export function ListScreen<Item>({
                     <View className="gap-3 pt-1 pb-3">
                         <ScreenIntro {...frameProps} />
                         {header}
+                        {isLargeText && footer}
                     </View>
                 }
                 ListEmptyComponent={emptyState}
@@ -76,6 +82,7 @@ export function ListScreen<Item>({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={padding}
             />
+            {!isLargeText && footer && <FooterBar>{footer}</FooterBar>}
             {floatingAction && <FloatingButton {...floatingAction} />}
         </View>
     );

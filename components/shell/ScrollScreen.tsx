@@ -1,16 +1,12 @@
 import { useCallback, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
-import {
-    KeyboardAwareScrollView,
-    KeyboardStickyView,
-    type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { SCREEN_PADDING } from '@/constants/layout';
 import { useAccessibilitySettings } from '@/hooks/useAccessibilitySettings';
 import { ScrollIntoViewContext, type ScrollIntoView } from '@/hooks/useScrollIntoView';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { FloatingButton } from './FloatingButton';
+import { FooterBar } from './FooterBar';
 import { ScreenIntro, type ScreenFrameProps } from './ScreenIntro';
 import { useContentPadding } from './useContentPadding';
 
@@ -30,7 +26,6 @@ export function ScrollScreen({
 }: ScrollScreenProps): ReactNode {
     const isLargeText = useIsLargeText();
     const { isReduceMotionEnabled } = useAccessibilitySettings();
-    const { bottom } = useSafeAreaInsets();
     const floatingAction = isLargeText ? undefined : frameProps.floatingAction;
     const padding = useContentPadding(floatingAction !== undefined);
     const ownScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -67,20 +62,7 @@ export function ScrollScreen({
                         {isLargeText && footer}
                     </View>
                 </KeyboardAwareScrollView>
-                {!isLargeText && footer && (
-                    <KeyboardStickyView offset={{ opened: bottom }}>
-                        <View
-                            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottom)}
-                            className="border-t border-separator bg-surface pt-3"
-                            style={{
-                                paddingHorizontal: padding.paddingHorizontal,
-                                paddingBottom: bottom + 12,
-                            }}
-                        >
-                            {footer}
-                        </View>
-                    </KeyboardStickyView>
-                )}
+                {!isLargeText && footer && <FooterBar onHeightChange={setFooterHeight}>{footer}</FooterBar>}
                 {floatingAction && <FloatingButton {...floatingAction} />}
             </View>
         </ScrollIntoViewContext>

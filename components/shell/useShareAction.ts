@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
+import type { PlanKind } from '@/domain/handout';
 import { useIsClientView } from '@/hooks/useSettings';
-import type { PlanKind } from '@/types/routes';
 import type { HeaderAction } from './useHeaderActions';
 
 /** The header action that shares one plan or, without planKind, a selection. Empty in client view. */

@@ -46,6 +46,7 @@ export function AppText({
         <Text
             role={isHeading ? 'heading' : undefined}
             className={joinClassNames(
+                'min-w-0',
                 VARIANTS[isCompactTitle ? 'headline' : variant].sizeClass,
                 WEIGHT_CLASSES[weight ?? VARIANTS[variant].weight],
                 TEXT_COLOR_CLASSES[color],

@@ -16,10 +16,10 @@ export interface BadgeProps {
 export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
     return (
         <View
-            className={`max-w-full flex-row items-center gap-1 self-start rounded-xl border border-outline px-2 py-0.5 ${TINT_CLASSES[tone]}`}
+            className={`max-w-full flex-row flex-wrap items-center gap-1 self-start rounded-xl border border-outline px-2 py-0.5 ${TINT_CLASSES[tone]}`}
         >
             <Icon icon={icon} size={13} color={tone} />
-            <AppText variant="caption" color={tone} className="shrink">
+            <AppText variant="caption" color={tone} className="max-w-full">
                 {label}
             </AppText>
         </View>

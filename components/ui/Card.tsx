@@ -46,7 +46,8 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
         <View
             className={joinClassNames(
                 'border-x border-outline bg-surface',
-                isFirst && 'rounded-t-card border-t',
+                // The overlap hides the seam between rows whose heights are fractional.
+                isFirst ? 'rounded-t-card border-t' : '-mt-px',
                 isLast && 'rounded-b-card border-b',
             )}
         >

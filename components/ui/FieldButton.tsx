@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { useIsLargeText } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { joinClassNames } from './classNames';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ export function FieldButton({
     icon,
     onPress,
 }: FieldButtonProps): ReactNode {
+    const isLargeText = useIsLargeText();
     return (
         <Touchable
             label={`${valueText}, ${label}`}
@@ -35,7 +37,7 @@ export function FieldButton({
             <AppText color={isEmpty ? 'muted' : 'foreground'} className="flex-1">
                 {valueText}
             </AppText>
-            <Icon icon={icon} />
+            {!isLargeText && <Icon icon={icon} />}
         </Touchable>
     );
 }

@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
                     >
                         <View
                             className={joinClassNames(
-                                'grow justify-center rounded-3xl border px-1.5 py-1.5',
+                                'grow justify-center rounded-3xl border px-0.5 py-1.5',
                                 isSelected ? 'border-field-border bg-surface' : 'border-transparent',
                             )}
                         >

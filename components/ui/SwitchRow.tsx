@@ -35,18 +35,17 @@ export function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps
             </View>
             <View aria-hidden className="pointer-events-none">
                 <Switch
-                    asChild
+                    accessible={false}
+                    tabIndex={-1}
                     role="none"
                     isSelected={isOn}
                     animation={{ backgroundColor: { value: [colors['field-border'], colors.accent] } }}
                 >
-                    <View>
-                        <Switch.Thumb
-                            animation={{
-                                backgroundColor: { value: [colors.surface, colors['accent-foreground']] },
-                            }}
-                        />
-                    </View>
+                    <Switch.Thumb
+                        animation={{
+                            backgroundColor: { value: [colors.surface, colors['accent-foreground']] },
+                        }}
+                    />
                 </Switch>
             </View>
         </Touchable>
