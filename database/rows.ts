@@ -19,22 +19,21 @@ export function toSqlValue(value: FieldValue): SqlValue {
     return Array.isArray(value) ? JSON.stringify(value) : value;
 }
 
-/**
- * Inserts record or updates the row with its id. Its keys become column names, so pass a record parsed by
- * its schema. INSERT OR REPLACE is avoided because it cascades and deletes child rows.
- */
+/** INSERT OR REPLACE is avoided because it cascades and deletes child rows. */
+export function createUpsertSql(table: keyof RecordSet, columns: string[], rowCount: number): string {
+    const placeholders = `(${columns.map(() => '?').join(', ')})`;
+    const assignments = columns
+        .filter((column) => column !== 'id')
+        .map((column) => `${column} = excluded.${column}`);
+    return `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${Array(rowCount).fill(placeholders).join(', ')}
+        ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
+}
+
+/** Inserts record or updates the row with its id. Its keys become column names, so parse it with its schema first. */
 export function upsertRow(
     database: Database,
     table: keyof RecordSet,
     record: Record<string, FieldValue>,
 ): void {
-    const columns = Object.keys(record);
-    const assignments = columns
-        .filter((column) => column !== 'id')
-        .map((column) => `${column} = excluded.${column}`);
-    database.runSync(
-        `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-         ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
-        Object.values(record).map(toSqlValue),
-    );
+    database.runSync(createUpsertSql(table, Object.keys(record), 1), Object.values(record).map(toSqlValue));
 }

@@ -1,4 +1,4 @@
-function isDiskFullError(error: unknown): boolean {
+export function isDiskFullError(error: unknown): boolean {
     return error instanceof Error && /disk is full|no space left|ENOSPC/i.test(error.message);
 }
 
