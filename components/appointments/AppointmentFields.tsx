@@ -71,7 +71,12 @@ export function AppointmentFields({ control }: AppointmentFieldsProps): ReactNod
     return (
         <>
             <Card className="gap-4 p-4">
-                <TextField control={control} name="title" label="Title" placeholder="Weekly visit" />
+                <TextField
+                    control={control}
+                    name="title"
+                    label="Title"
+                    hint="Such as “Weekly visit” or “Housing interview”."
+                />
                 <DateTimeField control={control} name="date" label="Date" mode="date" />
                 <DateTimeField control={control} name="time" label="Time" mode="time" />
                 <TextField control={control} name="location" label="Location" hint="Optional." />
