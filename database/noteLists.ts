@@ -9,6 +9,9 @@ const SUMMARY_COLUMNS = 'notes.id, clientId, format, sessionDate, startTime, dur
 // The columns of notesByDate, so that SQLite needs no sort and every offset sees the same order.
 const LOG_ORDER = 'sessionDate DESC, notes.updatedAt DESC, state DESC, durationMin DESC, notes.rowid DESC';
 
+// iOS keyboards type ’ where others type '.
+const NORMALIZED_BODY = "replace(body, '’', '''')";
+
 export interface NoteLogPage {
     entries: NoteLogEntry[];
     /** Covers all matching notes. Only the page at offset 0 has it. */
@@ -23,24 +26,44 @@ export function listClientNotes(database: Database, clientId: string): NoteSumma
     );
 }
 
-function createCondition({ startDate, endDate, isDraftsOnly, searchTerm }: NoteLogFilter): {
+interface SqlCondition {
     condition: string;
     parameters: Record<string, SqlValue>;
-} {
-    const conditions = ['sessionDate BETWEEN $startDate AND $endDate'];
-    const parameters: Record<string, SqlValue> = { $startDate: startDate, $endDate: endDate };
-    if (isDraftsOnly) {
-        conditions.push("state = 'draft'");
-    }
-    if (searchTerm !== '') {
-        conditions.push("body LIKE $pattern ESCAPE '\\'");
-        parameters.$pattern = `%${searchTerm.replace(/[\\%_]/g, '\\$&')}%`;
-    }
-    return { condition: conditions.join(' AND '), parameters };
+}
+
+function normalizeApostrophes(text: string): string {
+    return text.replaceAll('’', "'");
+}
+
+function createRangeCondition({ startDate, endDate, isDraftsOnly }: NoteLogFilter): SqlCondition {
+    return {
+        condition: `sessionDate BETWEEN $startDate AND $endDate ${isDraftsOnly ? "AND state = 'draft'" : ''}`,
+        parameters: { $startDate: startDate, $endDate: endDate },
+    };
+}
+
+/** Reads each body in the range once, in rowid order, so that the totals and the page need not read them again. */
+function createSearchCondition(database: Database, filter: NoteLogFilter): SqlCondition {
+    const { condition, parameters } = createRangeCondition(filter);
+    const searchTerm = normalizeApostrophes(filter.searchTerm);
+    // The first LIKE accepts any character for an apostrophe, so that only its matches are normalized.
+    const exactMatch = searchTerm.includes("'") ? `AND ${NORMALIZED_BODY} LIKE $pattern ESCAPE '\\'` : '';
+    const matches = database.getFirstSync<{ rowids: string }>(
+        `SELECT json_group_array(rowid) AS rowids FROM notes
+         WHERE rowid IN (SELECT rowid FROM notes WHERE ${condition})
+           AND body LIKE replace($pattern, '''', '_') ESCAPE '\\' ${exactMatch}`,
+        { ...parameters, $pattern: `%${searchTerm.replace(/[\\%_]/g, '\\$&')}%` },
+    );
+    return {
+        // The unary + keeps SQLite on the date index, which covers both queries.
+        condition: `${condition} AND +rowid IN (SELECT value FROM json_each($rowids))`,
+        parameters: { ...parameters, $rowids: matches?.rowids ?? '[]' },
+    };
 }
 
 export function getNoteLogPage(database: Database, filter: NoteLogFilter, offset: number): NoteLogPage {
-    const { condition, parameters } = createCondition(filter);
+    const { condition, parameters } =
+        filter.searchTerm === '' ? createRangeCondition(filter) : createSearchCondition(database, filter);
     const totals =
         offset === 0
             ? database.getFirstSync<NoteTotals>(
@@ -48,7 +71,7 @@ export function getNoteLogPage(database: Database, filter: NoteLogFilter, offset
                   parameters,
               )
             : null;
-    const excerptStart = `max(1, instr(lower(body), lower($searchTerm)) - ${EXCERPT_MATCH_OFFSET})`;
+    const excerptStart = `max(1, instr(lower(${NORMALIZED_BODY}), lower($searchTerm)) - ${EXCERPT_MATCH_OFFSET})`;
     const entries = database.getAllSync<NoteLogEntry>(
         `SELECT ${SUMMARY_COLUMNS}, displayName,
                 iif(${excerptStart} > 1, '…', '') || substr(body, ${excerptStart}, ${EXCERPT_LENGTH}) AS excerpt
@@ -57,7 +80,7 @@ export function getNoteLogPage(database: Database, filter: NoteLogFilter, offset
              SELECT rowid FROM notes WHERE ${condition}
              ORDER BY ${LOG_ORDER} LIMIT ${NOTE_LOG_PAGE_SIZE} OFFSET $offset)
          ORDER BY ${LOG_ORDER}`,
-        { ...parameters, $searchTerm: filter.searchTerm, $offset: offset },
+        { ...parameters, $searchTerm: normalizeApostrophes(filter.searchTerm), $offset: offset },
     );
     return { entries, totals };
 }
