@@ -6,8 +6,7 @@ import {
     type WrapSection,
 } from '@/domain/wrap';
 import { addWrapEntry, updateWrapEntry } from '@/services/wrapChanges';
-import { useConfirmation } from './useConfirmation';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useConfirmDiscard, useLeaveGuard } from './useLeaveGuard';
 import { useRecordMutation } from './useRecordMutation';
 import { useToast } from './useToast';
 import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
@@ -29,7 +28,7 @@ export interface WrapEntryEditor {
 /** The one text field of the WRAP screen, which holds either a new entry or an existing one. */
 export function useWrapEntryEditor(clientId: string, entries: WrapEntry[]): WrapEntryEditor {
     const showToast = useToast();
-    const { requestConfirmation } = useConfirmation();
+    const confirmDiscard = useConfirmDiscard();
     const addEntry = useRecordMutation(addWrapEntry);
     const updateEntry = useRecordMutation(updateWrapEntry);
     const [target, setTarget] = useState<EditorTarget | null>(null);
@@ -45,18 +44,6 @@ export function useWrapEntryEditor(clientId: string, entries: WrapEntry[]): Wrap
             reset({ text: '' });
         }
     }, [isSubmitSuccessful, reset]);
-
-    function confirmDiscard(): Promise<boolean> {
-        return requestConfirmation({
-            title: 'Discard what you typed?',
-            message: editedEntry
-                ? 'Your changes to this entry are not saved.'
-                : 'It has not been added to the plan.',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep editing',
-            isDestructive: true,
-        });
-    }
 
     async function changeTarget(nextTarget: EditorTarget | null, text = ''): Promise<boolean> {
         if (isDirty && !(await confirmDiscard())) {
