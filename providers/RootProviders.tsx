@@ -5,6 +5,7 @@ import type { Dependencies } from '@/types/dependencies';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ConfirmationProvider } from './ConfirmationProvider';
 import { DataProvider } from './DataProvider';
+import { LockGate } from './LockGate';
 import { OverlayHost } from './OverlayHost';
 import { ToastProvider } from './ToastProvider';
 
@@ -31,7 +32,9 @@ export function RootProviders({ dependencies, children }: RootProvidersProps): R
                 <DataProvider>
                     <StoredAppearanceProvider>
                         <ConfirmationProvider>
-                            <OverlayHost>{children}</OverlayHost>
+                            <LockGate>
+                                <OverlayHost>{children}</OverlayHost>
+                            </LockGate>
                         </ConfirmationProvider>
                     </StoredAppearanceProvider>
                 </DataProvider>
