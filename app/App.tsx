@@ -1,6 +1,6 @@
 import '@/global.css';
 import { useFonts } from 'expo-font';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import { FONT_ASSETS } from '@/components/ui/fonts';
 import { AccessibilityProvider } from '@/providers/AccessibilityProvider';
 import { RootProviders } from '@/providers/RootProviders';
 import { openRecords } from '@/services/openRecords';
+import { removeOldExports } from '@/services/removeOldExports';
 import type { DeviceDependencies } from '@/types/dependencies';
 import { RootStack } from './RootStack';
 import { RecoveryScreen } from './startup/RecoveryScreen';
@@ -46,6 +47,9 @@ function AppContent({ dependencies }: AppProps): ReactNode {
 export function App({ dependencies }: AppProps): ReactNode {
     // With fontError set, text falls back to the system font.
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+
+    useEffect(() => void removeOldExports(dependencies), [dependencies]);
+
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>

@@ -6,6 +6,9 @@ import './preview.css';
 import { loadPreviewDatabase } from './previewDatabase';
 import { consumePreviewOptions } from './previewOptions';
 import { simulatePhone } from './simulatePhone';
+import { browserAuthentication, browserScreenPrivacy } from './standIns/browserAuthentication';
+import { createBrowserBackupFiles } from './standIns/browserBackupFiles';
+import { createBrowserCalendar } from './standIns/browserCalendar';
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
 import {
     browserAppLifecycle,
@@ -16,10 +19,12 @@ import {
     browserSystemUi,
     createBrowserAccessibility,
 } from './standIns/browserDevice';
+import { createBrowserPrinter } from './standIns/browserPrinter';
+import { createBrowserReminders } from './standIns/browserReminders';
 
 async function startPreview(): Promise<void> {
     const options = consumePreviewOptions();
-    const database = await loadPreviewDatabase(options.dataset);
+    const database = await loadPreviewDatabase(options);
     const dependencies: DeviceDependencies = {
         openDatabase: () => database,
         createId: () => crypto.randomUUID(),
@@ -30,6 +35,12 @@ async function startPreview(): Promise<void> {
         clipboard: browserClipboard,
         shareSheet: browserShareSheet,
         links: browserLinks,
+        reminders: createBrowserReminders(browserClock, options.arePermissionsDenied),
+        calendar: createBrowserCalendar(options.arePermissionsDenied),
+        backupFiles: createBrowserBackupFiles(),
+        printer: createBrowserPrinter(),
+        authentication: browserAuthentication,
+        screenPrivacy: browserScreenPrivacy,
         DateTimePicker: BrowserDateTimePicker,
     };
     simulatePhone(document.getElementById('root') as HTMLElement, options.fontScale);

@@ -6,21 +6,18 @@ import { loadSqlJs, openSqlJsDatabase, type SqlJsDatabase } from '@/test/fakes/s
 import type { Database } from '@/types/database';
 import { generateCaseload } from './data/generateCaseload';
 import { createSampleCaseload } from './data/sampleCaseload';
-import type { Dataset } from './previewOptions';
+import type { PreviewOptions } from './previewOptions';
 
 const STORAGE_KEY = 'evenstep.db';
-const LARGE_CLIENT_COUNT = 400;
 
-function createDatabase(dataset: Dataset): SqlJsDatabase {
+function createDatabase({ dataset = 'sample', clientCount, seed }: PreviewOptions): SqlJsDatabase {
     const database = openSqlJsDatabase();
     migrateDatabase(database);
     if (dataset !== 'empty') {
         const now = new Date();
         saveRecordSet(
             database,
-            dataset === 'sample'
-                ? createSampleCaseload(now)
-                : generateCaseload({ clientCount: LARGE_CLIENT_COUNT, seed: 1, now }),
+            dataset === 'sample' ? createSampleCaseload(now) : generateCaseload({ clientCount, seed, now }),
         );
         updateSettings(database, {
             workerName: 'Robin L.',
@@ -62,13 +59,12 @@ function persistAfterWrites(database: SqlJsDatabase): Database {
 }
 
 /** Opens the stored database, or creates dataset. The large dataset is not stored. */
-export async function loadPreviewDatabase(dataset: Dataset | undefined): Promise<Database> {
+export async function loadPreviewDatabase(options: PreviewOptions): Promise<Database> {
+    const { dataset } = options;
     await loadSqlJs();
     if (dataset === 'large') {
-        return createDatabase(dataset);
+        return createDatabase(options);
     }
     const storedBytes = dataset ? undefined : await get<Uint8Array>(STORAGE_KEY);
-    return persistAfterWrites(
-        storedBytes ? openSqlJsDatabase(storedBytes) : createDatabase(dataset ?? 'sample'),
-    );
+    return persistAfterWrites(storedBytes ? openSqlJsDatabase(storedBytes) : createDatabase(options));
 }

@@ -1,4 +1,7 @@
 import type { ComponentType } from 'react';
+import type { Authentication, ScreenPrivacy } from './authentication';
+import type { BackupFiles } from './backupFiles';
+import type { Calendar } from './calendar';
 import type { Database } from './database';
 import type {
     Accessibility,
@@ -10,6 +13,8 @@ import type {
     ShareSheet,
     SystemUi,
 } from './device';
+import type { Printer } from './printer';
+import type { Reminders } from './reminders';
 
 /** Everything that needs a phone. index.ts passes Expo adapters, the preview stand-ins, and tests fakes. */
 export interface DeviceDependencies {
@@ -22,6 +27,12 @@ export interface DeviceDependencies {
     clipboard: Clipboard;
     shareSheet: ShareSheet;
     links: Links;
+    reminders: Reminders;
+    calendar: Calendar;
+    backupFiles: BackupFiles;
+    printer: Printer;
+    authentication: Authentication;
+    screenPrivacy: ScreenPrivacy;
     /** Open for as long as it is mounted. */
     DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,13 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AppointmentNotice } from '@/domain/appointmentNotice';
+import type { PlanKind } from '@/domain/handout';
+import type { GuideId } from '@/domain/help/guides';
+import type { TutorialId } from '@/domain/help/tutorial';
 import type { Note } from '@/domain/note';
-
-export type PlanKind = 'goals' | 'wrap' | 'copingTools' | 'resources';
 
 /** An editor without its record's id creates a new record. */
 export type RootStackParamList = {
     Caseload: undefined;
     ClientForm: { clientId?: string };
     ClientHub: { clientId: string };
+    ClientHome: { clientId: string };
     GoalList: { clientId: string };
     GoalEditor: { clientId: string; goalId?: string };
     Wrap: { clientId: string };
@@ -20,7 +23,7 @@ export type RootStackParamList = {
     ResourceList: { clientId: string };
     ResourceForm: { clientId: string; resourceId?: string };
     AppointmentList: { clientId: string };
-    AppointmentDetail: { appointmentId: string };
+    AppointmentDetail: { appointmentId: string; notices?: AppointmentNotice[] };
     AppointmentForm: { clientId: string; appointmentId?: string; repeatedAppointmentId?: string };
     NoteList: { clientId: string };
     NoteEditor: {
@@ -38,8 +41,8 @@ export type RootStackParamList = {
     ImportBackup: undefined;
     EraseData: undefined;
     Help: undefined;
-    HelpGuide: { guideId: string };
-    Tutorial: { tutorialId: string };
+    HelpGuide: { guideId: GuideId };
+    Tutorial: { tutorialId: TutorialId };
 };
 
 export type RouteName = keyof RootStackParamList;

@@ -1,6 +1,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useMemo, type ReactNode } from 'react';
+import { AgendaCard } from '@/components/agenda/AgendaCard';
+import { BackupNotice } from '@/components/backup/BackupNotice';
 import { CaseloadHeading } from '@/components/clients/CaseloadHeading';
 import { CaseloadRow } from '@/components/clients/CaseloadRow';
 import { NoCaseloadMatches, OtherFilterMatches } from '@/components/clients/CaseloadSearchResults';
@@ -40,6 +42,8 @@ function CaseloadList({ entries, headerActions, onAddClient, onOpenClient }: Cas
             floatingAction={{ label: 'Add Client', onPress: onAddClient }}
             header={
                 <>
+                    <AgendaCard />
+                    <BackupNotice />
                     <SearchBox label="Search by name" value={searchText} onChangeText={setSearchText} />
                     <SegmentedControl
                         label="Client status"

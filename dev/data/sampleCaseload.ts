@@ -26,7 +26,7 @@ function addGoal(
     { records, clientId, getDate, updatedAt }: SampleContext,
     { steps, targetDayOffset, ...goal }: SampleGoal,
 ): void {
-    const goalId = `goal-${records.goals.length}`;
+    const goalId = `sample-goal-${records.goals.length}`;
     records.goals.push({
         ...goal,
         id: goalId,
@@ -161,7 +161,7 @@ export function createSampleCaseload(now: Date): RecordSet {
 
     SAMPLE_CLIENTS.forEach((sample, index) => {
         const { displayName, preferredName = null, pronouns = null, program, status = 'active' } = sample;
-        const context = { records, clientId: `client-${index}`, getDate, updatedAt };
+        const context = { records, clientId: `sample-client-${index}`, getDate, updatedAt };
         const intakeDate = getDate(-120 + 7 * index);
         records.clients.push({
             id: context.clientId,

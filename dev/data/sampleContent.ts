@@ -178,7 +178,7 @@ export const SAMPLE_WRAP: Record<WrapSection, string[]> = {
     crisisPlan: [
         'Step in if I have not left my room for two days.',
         'Call my sister Dana first. Do not call my landlord.',
-        'It helps when people speak quietly and stay with me.',
+        'Stay with me and speak quietly.',
     ],
     postCrisisPlan: [],
 };

@@ -52,10 +52,13 @@ export async function pickOption(label: string, value: string) {
     }
 }
 
+/** The navigation object of the screen on top of the stack. */
+export function getNavigation() {
+    return screen.UNSAFE_root.findAll((node) => node.props.navigation && node.props.route).at(-1).props
+        .navigation;
+}
+
 /** The native header's Back button, which the test renderer does not draw. */
-export async function goBack() {
-    const { navigation } = screen.UNSAFE_root.findAll((node) => node.props.navigation && node.props.route).at(
-        -1,
-    ).props;
-    await applyExternalChange(() => navigation.goBack());
+export function goBack() {
+    return applyExternalChange(() => getNavigation().goBack());
 }

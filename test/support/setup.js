@@ -1,6 +1,7 @@
 /** Replaces the libraries that need a native runtime. The project's own modules are never mocked. */
 import 'react-native-gesture-handler/jestSetup';
 import { loadSqlJs } from '../fakes/sqlJsDatabase';
+import './mediaMocks';
 import { DEFAULT_TIME_ZONE, setTimeZone } from './timeZone';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
@@ -36,4 +37,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 setTimeZone(DEFAULT_TIME_ZONE);
 beforeAll(loadSqlJs);
+// Reanimated's useScrollOffset needs a native tag, which the preset's ScrollView lacks.
+beforeEach(() => {
+    require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+});
 afterEach(() => setTimeZone(DEFAULT_TIME_ZONE));
