@@ -86,7 +86,7 @@ export function CheckInForm({ client, checkIn, copingTools, ...dateProps }: Chec
             saveLabel="Save check-in"
             onSave={saveChanges}
         >
-            <AppText isHeading variant="title" className="-mt-2 px-1">
+            <AppText isHeading variant="title" className="-mt-1 px-1">
                 {formatCheckInQuestion(getAddressName(client), date, today)}
             </AppText>
             <CheckInFields control={form.control} clientId={clientId} copingTools={copingTools} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { describeDailyScores, type DailyScore } from '@/domain/checkInSummary';
-import { formatDay } from '@/domain/dateFormat';
+import { formatShortDate } from '@/domain/dateFormat';
 import { SCORES, type Metric } from '@/domain/scores';
 import { useFontScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
@@ -87,6 +87,8 @@ export function ScoreChart({
     const today = useToday();
     const rowHeight = Math.max(MIN_ROW_HEIGHT, LABEL_LINE_HEIGHT * useFontScale());
     const startDate = dailyScores[0]?.date ?? today;
+    // Relative to its own date, so that the year is left out.
+    const startLabel = formatShortDate(startDate, startDate);
     return (
         <View
             accessible
@@ -107,7 +109,7 @@ export function ScoreChart({
                 <ScorePlot dailyScores={dailyScores} rowHeight={rowHeight} />
                 <View className="flex-row flex-wrap gap-x-3">
                     <AppText variant="caption" color="muted" className="max-w-full">
-                        {formatDay(startDate, today)}
+                        {startLabel}
                     </AppText>
                     <AppText variant="caption" color="muted" className="grow text-right">
                         Today

@@ -48,7 +48,7 @@ export function ScoreField({ control, metric }: ScoreFieldProps): ReactNode {
             <View
                 role="radiogroup"
                 aria-label={METRIC_LABELS[metric]}
-                className={isLargeText ? 'gap-2' : 'flex-row gap-1.5'}
+                className={isLargeText ? 'gap-2' : 'flex-row flex-wrap gap-1.5'}
             >
                 {SCORES.map((score) => (
                     <ScoreButton
@@ -56,7 +56,6 @@ export function ScoreField({ control, metric }: ScoreFieldProps): ReactNode {
                         metric={metric}
                         score={score}
                         isSelected={score === value}
-                        isStacked={isLargeText}
                         onPress={() => onChange(score)}
                     />
                 ))}

@@ -14,7 +14,7 @@ interface CategoryFilterProps {
 /** Wrapping chips, because six segments do not fit a phone's width. */
 export function CategoryFilter({ value, onChange }: CategoryFilterProps): ReactNode {
     return (
-        <View role="radiogroup" aria-label="Category filter" className="flex-row flex-wrap gap-x-2">
+        <View role="radiogroup" aria-label="Category filter" className="-mx-1 flex-row flex-wrap">
             {[null, ...COPING_CATEGORIES].map((category) => {
                 const label = category === null ? 'All' : COPING_CATEGORY_LABELS[category];
                 const isSelected = category === value;
@@ -25,8 +25,8 @@ export function CategoryFilter({ value, onChange }: CategoryFilterProps): ReactN
                         label={label}
                         aria-checked={isSelected}
                         onPress={() => onChange(category)}
-                        className="max-w-full grow py-1"
-                        style={{ minWidth: '30%' }}
+                        className="max-w-full grow p-1"
+                        style={{ minWidth: '33%' }}
                     >
                         <View
                             className={joinClassNames(
