@@ -39,6 +39,15 @@ function AddStepRow({ onPress }: { onPress: () => void }): ReactNode {
     );
 }
 
+function EditStepButton({ stepText, onPress }: { stepText: string; onPress: () => void }): ReactNode {
+    const label = `Edit ${stepText}`;
+    return useIsLargeText() ? (
+        <AppButton label="Edit" accessibilityLabel={label} variant="secondary" onPress={onPress} />
+    ) : (
+        <IconButton label={label} icon={Pencil} color="muted" onPress={onPress} />
+    );
+}
+
 /** The goal editor's steps. The one being edited is replaced by its form. */
 export function StepList({ steps, editor, onToggleStep, onAddStep }: StepListProps): ReactNode {
     const today = useToday();
@@ -52,16 +61,11 @@ export function StepList({ steps, editor, onToggleStep, onAddStep }: StepListPro
             return <StepForm key={step.id} editor={editor} step={step} />;
         }
         return (
-            <View key={step.id} className={isLargeText ? 'px-4' : 'flex-row items-center pr-1.5 pl-4'}>
+            <View key={step.id} className={isLargeText ? 'px-4 pb-4' : 'flex-row items-center pr-1.5 pl-4'}>
                 <View className="shrink grow">
                     <StepCheckbox step={step} today={today} onToggle={onToggleStep} />
                 </View>
-                <IconButton
-                    label={`Edit ${step.text}`}
-                    icon={Pencil}
-                    color="muted"
-                    onPress={() => editor.openStep(step)}
-                />
+                <EditStepButton stepText={step.text} onPress={() => editor.openStep(step)} />
             </View>
         );
     }
