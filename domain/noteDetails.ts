@@ -5,7 +5,7 @@ import { CONTACT_TYPE_LABELS, type Note } from './note';
 import type { Settings } from './settings';
 import { formatCount } from './text';
 
-export interface NoteDetail {
+interface NoteDetail {
     label: string;
     value: string;
 }

@@ -64,10 +64,10 @@ export function formatDateRange({ startDate, endDate }: DateRange, today: string
 
 /** "2 hours 15 minutes", or null under one hour. */
 export function formatHoursAndMinutes(totalMinutes: number): string | null {
-    const minutes = totalMinutes % 60;
-    const hours = formatCount(Math.floor(totalMinutes / 60), 'hour');
     if (totalMinutes < 60) {
         return null;
     }
+    const minutes = totalMinutes % 60;
+    const hours = formatCount(Math.floor(totalMinutes / 60), 'hour');
     return minutes === 0 ? hours : `${hours} ${formatCount(minutes, 'minute')}`;
 }
