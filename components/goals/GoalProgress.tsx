@@ -9,7 +9,7 @@ const MAX_SEGMENT_COUNT = 12;
 
 function ProgressSegment({ filledRatio }: { filledRatio: number }): ReactNode {
     return (
-        <View className="h-2.5 flex-1 overflow-hidden rounded-full border border-outline bg-separator">
+        <View className="h-2.5 flex-1 overflow-hidden rounded-full border border-outline bg-surface-secondary">
             <View className="h-full bg-accent" style={{ width: `${100 * filledRatio}%` }} />
         </View>
     );
