@@ -1,4 +1,4 @@
-import { deleteAllRecords, getRecordSet, saveRecordSet } from '@/database/recordSet';
+import { deleteAllRecords, getRecordSet, upsertRecordSet } from '@/database/recordSet';
 import { getSettings, updateSettings } from '@/database/settings';
 import type { Appointment } from '@/domain/appointment';
 import { listOutdatedEvents } from '@/domain/backup/appointmentLinks';
@@ -30,7 +30,7 @@ function commitReplace(dependencies: ImportDependencies, backup: Backup): Commit
     const { records, changes } = planReplace(phoneRecords, backup.records);
     commitRecordChange(dependencies, ({ database }) => {
         deleteAllRecords(database);
-        saveRecordSet(database, records);
+        upsertRecordSet(database, records);
         updateSettings(database, backup.settings);
     });
     return {
@@ -55,8 +55,8 @@ function commitMerge(dependencies: ImportDependencies, backup: Backup): Committe
     const summary = summarizeChanges(plan.changes);
     if (sumRecordCounts(summary.counts.added) + sumRecordCounts(summary.counts.updated) > 0) {
         commitRecordChange(dependencies, ({ database }) => {
-            saveRecordSet(database, added);
-            saveRecordSet(database, updated);
+            upsertRecordSet(database, added);
+            upsertRecordSet(database, updated);
         });
     }
     return {

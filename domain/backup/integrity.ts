@@ -1,6 +1,13 @@
 /** The rules that span records: unique keys and references. */
 import type { CheckIn } from '../checkIn';
-import { indexById, RECORD_TYPES, type AnyRecord, type RecordSet, type RecordType } from '../recordSet';
+import {
+    indexById,
+    RECORD_SCHEMAS,
+    RECORD_TYPES,
+    type AnyRecord,
+    type RecordSet,
+    type RecordType,
+} from '../recordSet';
 import type { BackupRejection } from './rejection';
 
 const REFERENCE_FIELDS = [
@@ -59,7 +66,8 @@ function findInvalidReference(
     { field, referencedType }: (typeof REFERENCE_FIELDS)[number],
 ): BackupRejection | null {
     const targetsById = indexById<AnyRecord>(records[referencedType]);
-    for (const type of RECORD_TYPES) {
+    const referencingTypes = RECORD_TYPES.filter((type) => field in RECORD_SCHEMAS[type].shape);
+    for (const type of referencingTypes) {
         for (const [index, record] of records[type].entries()) {
             for (const targetId of listReferencedIds((record as ReferenceFields)[field])) {
                 const target = targetsById.get(targetId);
