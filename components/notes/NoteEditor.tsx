@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import type { Client } from '@/domain/client';
 import { useConfirmation, type Choice } from '@/hooks/useConfirmation';
@@ -16,6 +17,9 @@ import { FinalNote } from './FinalNote';
 import { NoteLeaveGuard } from './NoteLeaveGuard';
 import { NoteStatus } from './NoteStatus';
 
+// In a narrower window, icons would wrap the footer to two rows and leave little room above the keyboard.
+const MIN_WINDOW_WIDTH_FOR_ICONS = 370;
+
 const MENU_CHOICES: Choice<keyof NoteActions>[] = [
     { value: 'copyWithDetails', label: 'Copy with details' },
     { value: 'createDuplicate', label: 'Duplicate' },
@@ -24,6 +28,7 @@ const MENU_CHOICES: Choice<keyof NoteActions>[] = [
 
 export function NoteEditor({ store, client }: { store: NoteEditorStore; client: Client }): ReactNode {
     const { requestChoice } = useConfirmation();
+    const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS;
     const finalNote = useStore(store, ({ note }) => (note.state === 'final' ? note : null));
     const saveEdits = useNoteAutosave(store);
     const actions = useNoteActions(store, saveEdits);
@@ -40,10 +45,15 @@ export function NoteEditor({ store, client }: { store: NoteEditorStore; client: 
             headerActions={[{ label: 'More actions', icon: Ellipsis, onPress: () => void openMenu() }]}
             footer={
                 <ButtonRow>
-                    <AppButton label="Copy" icon={Copy} onPress={actions.copyBody} className="grow" />
+                    <AppButton
+                        label="Copy"
+                        icon={hasIcons ? Copy : undefined}
+                        onPress={actions.copyBody}
+                        className="grow"
+                    />
                     <AppButton
                         label="Share"
-                        icon={Share}
+                        icon={hasIcons ? Share : undefined}
                         variant="secondary"
                         onPress={actions.shareBody}
                         className="grow"
