@@ -42,7 +42,7 @@ export function CheckInSummary({ checkIns }: { checkIns: CheckInScores[] }): Rea
                         ])}
                     </AppText>
                     <View className="flex-row items-center gap-2">
-                        <AppText isHeading variant="headline" className="min-w-0 flex-1">
+                        <AppText isHeading variant="headline" className="flex-1">
                             {text}
                         </AppText>
                         {trend && !isLargeText && <Icon icon={TREND_ICONS[trend]} />}
