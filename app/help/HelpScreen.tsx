@@ -1,15 +1,13 @@
 import { Fragment, type ReactNode } from 'react';
 import { CrisisLines } from '@/components/crisis/CrisisLines';
 import { AboutApp } from '@/components/help/AboutApp';
-import { GUIDE_ICONS } from '@/components/help/guideIcons';
+import { GuideRow } from '@/components/help/GuideRow';
 import { ReferralLines } from '@/components/help/ReferralLines';
 import { TutorialLinks } from '@/components/help/TutorialLinks';
 import { ScrollScreen } from '@/components/shell/ScrollScreen';
 import { RowGroup } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { GUIDE_GROUPS, GUIDES } from '@/domain/help/guides';
+import { GUIDE_GROUPS } from '@/domain/help/guides';
 import type { ScreenProps } from '@/types/routes';
 
 export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
@@ -22,11 +20,9 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactNode {
                     <SectionHeading title={heading} />
                     <RowGroup>
                         {guideIds.map((guideId) => (
-                            <ListRow
+                            <GuideRow
                                 key={guideId}
-                                title={GUIDES[guideId].title}
-                                details={[GUIDES[guideId].summary]}
-                                leading={<IconTile {...GUIDE_ICONS[guideId]} />}
+                                guideId={guideId}
                                 onPress={() => navigation.navigate('HelpGuide', { guideId })}
                             />
                         ))}

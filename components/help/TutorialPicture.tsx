@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { TUTORIAL_FRAME_SIZE } from '@/domain/help/tutorial';
+import { useHorizontalPadding } from '../shell/useContentPadding';
 import { TutorialPoster } from './TutorialPoster';
 import type { TutorialPlayback } from './useTutorialPlayback';
 
@@ -19,16 +20,17 @@ interface TutorialPictureProps {
 
 /** Hidden from assistive technology: the transcript has its content, and a tap only repeats the Play button. */
 export function TutorialPicture({ poster, playback }: TutorialPictureProps): ReactNode {
-    const { height } = useSafeAreaFrame();
-    const width = Math.max(MIN_WIDTH, height * WINDOW_HEIGHT_FRACTION * ASPECT_RATIO);
+    const frame = useSafeAreaFrame();
+    const contentWidth = frame.width - 2 * useHorizontalPadding();
+    const preferredWidth = Math.max(MIN_WIDTH, frame.height * WINDOW_HEIGHT_FRACTION * ASPECT_RATIO);
     return (
         <Pressable
             aria-hidden
             accessible={false}
             tabIndex={-1}
             onPress={playback.togglePlayback}
-            className="max-w-full self-center overflow-hidden rounded-card bg-agenda"
-            style={{ width, aspectRatio: ASPECT_RATIO }}
+            className="self-center overflow-hidden rounded-card bg-agenda"
+            style={{ width: Math.min(contentWidth, preferredWidth), aspectRatio: ASPECT_RATIO }}
         >
             <View className="pointer-events-none absolute inset-0">
                 <VideoView

@@ -41,3 +41,9 @@ export const GUIDE_GROUPS: { heading: string; guideIds: GuideId[] }[] = [
     },
     { heading: 'Good to know', guideIds: ['terms', 'privacy', 'backup'] },
 ];
+
+/** The guide listed after guideId. The first follows the last. */
+export function getNextGuideId(guideId: GuideId): GuideId {
+    const guideIds = GUIDE_GROUPS.flatMap((group) => group.guideIds);
+    return guideIds[(guideIds.indexOf(guideId) + 1) % guideIds.length] ?? guideId;
+}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { GUIDES } from '@/domain/help/guides';
 import { createFakeDependencies } from '../../fakes/dependencies';
 import { findInaccessibleControls } from '../../support/accessibility';
-import { pressButton } from '../../support/interactions';
+import { goBack, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { version: '4.5.6' } } }));
@@ -59,10 +59,8 @@ test.each(Object.values(GUIDES))('the guide "$title" opens with each section as 
 
     await pressButton(`${guide.title}, ${guide.summary}`);
 
-    expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
-        guide.title,
-        ...guide.sections.map((section) => section.heading),
-    ]);
+    const expectedHeadings = [guide.title, ...guide.sections.map((section) => section.heading)];
+    expectedHeadings.forEach((name) => expect(screen.getByRole('heading', { name })).toBeOnTheScreen());
 });
 
 test('every control of a guide has a role and a name', async () => {
@@ -88,6 +86,25 @@ test('a guide leads to the video of its task', async () => {
     await pressButton('Watch the video');
 
     expect(screen.getByRole('heading', { name: 'Check in and write a note' })).toBeOnTheScreen();
+});
+
+test('the first guide follows the last', async () => {
+    await openHelp();
+    await pressButton(/^Back up your records/);
+
+    await pressButton(/^Keep your caseload/);
+
+    expect(screen.getByRole('heading', { name: 'Keep your caseload' })).toBeOnTheScreen();
+});
+
+test('Back from the next guide returns to Help', async () => {
+    await openHelp();
+    await pressButton(/^Set a SMART goal/);
+    await pressButton(/^Do a check-in/);
+
+    await goBack();
+
+    expect(screen.getByRole('heading', { name: 'Videos' })).toBeOnTheScreen();
 });
 
 test('no guide mentions HIPAA', () => {
