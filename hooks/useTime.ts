@@ -1,12 +1,13 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useSyncExternalStore } from 'react';
 import type { DateFormatContext } from '@/domain/dateFormat';
 import { toCalendarDate } from '@/domain/dates';
 import type { Clock } from '@/types/device';
 import { useDependencies } from './useDependencies';
+import { useRequiredContext } from './useRequiredContext';
 
 /** Re-reads the value each minute and on each app status change, and re-renders when it differs. */
-function useClockValue<Value extends string | boolean>(getValue: (clock: Clock) => Value): Value {
+export function useClockValue<Value extends string | boolean>(getValue: (clock: Clock) => Value): Value {
     const { clock, appLifecycle } = useDependencies();
     const subscribe = useCallback(
         (listener: () => void) => {
@@ -27,8 +28,8 @@ export function useNow(): string {
     return useClockValue((clock) => startOfMinute(clock.getNow()).toISOString());
 }
 
+export const CurrentDateFormatContext = createContext<DateFormatContext | null>(null);
+
 export function useDateFormatContext(): DateFormatContext {
-    const today = useToday();
-    const is24Hour = useClockValue((clock) => clock.uses24HourFormat());
-    return useMemo(() => ({ today, is24Hour }), [today, is24Hour]);
+    return useRequiredContext(CurrentDateFormatContext, 'CurrentDateFormatContext');
 }

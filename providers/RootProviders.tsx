@@ -5,6 +5,7 @@ import type { Dependencies } from '@/types/dependencies';
 import { AppearanceProvider } from './AppearanceProvider';
 import { ConfirmationProvider } from './ConfirmationProvider';
 import { DataProvider } from './DataProvider';
+import { DateFormatProvider } from './DateFormatProvider';
 import { LockGate } from './LockGate';
 import { OverlayHost } from './OverlayHost';
 import { ToastProvider } from './ToastProvider';
@@ -31,11 +32,13 @@ export function RootProviders({ dependencies, children }: RootProvidersProps): R
             <ToastProvider>
                 <DataProvider>
                     <StoredAppearanceProvider>
-                        <ConfirmationProvider>
-                            <LockGate>
-                                <OverlayHost>{children}</OverlayHost>
-                            </LockGate>
-                        </ConfirmationProvider>
+                        <DateFormatProvider>
+                            <ConfirmationProvider>
+                                <LockGate>
+                                    <OverlayHost>{children}</OverlayHost>
+                                </LockGate>
+                            </ConfirmationProvider>
+                        </DateFormatProvider>
                     </StoredAppearanceProvider>
                 </DataProvider>
             </ToastProvider>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { CaseloadEntry } from '@/domain/caseload';
 import { CLIENT_STATUS_LABELS, CLIENT_STATUSES, type ClientStatus } from '@/domain/client';
 import { formatCount } from '@/domain/text';
-import { setSearchText, setStatusFilter, useCaseloadStore } from '@/stores/caseloadStore';
+import { setSearchText, setStatusFilter } from '@/stores/caseloadStore';
 import { EmptyState } from '../feedback/EmptyState';
 import { AppButton } from '../ui/AppButton';
 
@@ -17,13 +17,11 @@ const EMPTY_FILTER_MESSAGES: Record<ClientStatus, string> = {
 /** One button for each other filter that has matches for the current search. */
 export function OtherFilterMatches({
     matches,
+    statusFilter,
 }: {
     matches: Record<ClientStatus, CaseloadEntry[]>;
+    statusFilter: ClientStatus;
 }): ReactNode {
-    const { searchText, statusFilter } = useCaseloadStore();
-    if (searchText.trim() === '') {
-        return null;
-    }
     return CLIENT_STATUSES.filter((status) => status !== statusFilter && matches[status].length > 0).map(
         (status) => (
             <AppButton
@@ -36,9 +34,14 @@ export function OtherFilterMatches({
     );
 }
 
-export function NoCaseloadMatches(): ReactNode {
-    const { searchText, statusFilter } = useCaseloadStore();
-    if (searchText.trim() === '') {
+export function NoCaseloadMatches({
+    searchText,
+    statusFilter,
+}: {
+    searchText: string;
+    statusFilter: ClientStatus;
+}): ReactNode {
+    if (searchText === '') {
         return (
             <EmptyState
                 icon={Users}
@@ -53,7 +56,7 @@ export function NoCaseloadMatches(): ReactNode {
             icon={SearchX}
             tone="muted"
             title="No matches"
-            message={`No ${statusFilter} client’s name includes “${searchText.trim()}”.`}
+            message={`No ${statusFilter} client’s name includes “${searchText}”.`}
         >
             <AppButton
                 label={`Show all ${statusFilter} clients`}

@@ -63,7 +63,7 @@ export function Banner({
                         <Touchable
                             label={action.label}
                             onPress={action.onPress}
-                            className="max-w-full justify-center self-start"
+                            className="max-w-full justify-center self-start py-2.5"
                         >
                             <AppText weight="bold" color={tone} className="underline">
                                 {action.label}

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_PADDING } from '@/constants/layout';
@@ -11,7 +11,7 @@ export interface FloatingAction {
     onPress: () => void;
 }
 
-export function FloatingButton(action: FloatingAction): ReactNode {
+export const FloatingButton = memo(function FloatingButton(action: FloatingAction): ReactNode {
     const { bottom } = useSafeAreaInsets();
     const right = useHorizontalPadding();
     return (
@@ -19,4 +19,4 @@ export function FloatingButton(action: FloatingAction): ReactNode {
             <AppButton icon={Plus} className="px-5" {...action} />
         </View>
     );
-}
+});
