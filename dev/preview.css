@@ -166,3 +166,10 @@ h1:empty {
 [aria-hidden='true'].opacity-0 * {
     visibility: hidden !important;
 }
+
+/* On a phone, a screen lower on the stack keeps its layout. Without one, its list would mount every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+    opacity: 0;
+}
