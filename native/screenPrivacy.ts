@@ -9,14 +9,21 @@ import type { ScreenPrivacy } from '@/types/authentication';
 
 const FULL_BLUR_INTENSITY = 1;
 
+// preventScreenCaptureAsync is avoided on iOS: it re-parents the window's layer and can leave the screen black.
+function setAppSwitcherBlur(isEnabled: boolean): Promise<void> {
+    return isEnabled
+        ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
+        : disableAppSwitcherProtectionAsync();
+}
+
+async function setSecureFlag(isEnabled: boolean): Promise<void> {
+    // The library skips a repeated preventScreenCaptureAsync, which would leave a recreated activity unprotected.
+    await allowScreenCaptureAsync();
+    if (isEnabled) {
+        await preventScreenCaptureAsync();
+    }
+}
+
 export const nativeScreenPrivacy: ScreenPrivacy = {
-    setEnabled(isEnabled) {
-        // On iOS, preventScreenCaptureAsync re-parents the window's layer and can leave the screen black.
-        if (Platform.OS === 'ios') {
-            return isEnabled
-                ? enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
-                : disableAppSwitcherProtectionAsync();
-        }
-        return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
-    },
+    setEnabled: Platform.OS === 'ios' ? setAppSwitcherBlur : setSecureFlag,
 };

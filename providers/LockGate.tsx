@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LockScreen } from '@/components/lock/LockScreen';
+import { PrivacyCover } from '@/components/lock/PrivacyCover';
 import { AppMark } from '@/components/ui/AppMark';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useSettings } from '@/hooks/useSettings';
@@ -14,7 +15,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     const isLocked = useLockStore((state) => state.isLocked);
     const isAppActive = useLockStore((state) => state.isAppActive);
 
-    useLayoutEffect(() => useLockStore.setState({ isLocked: isLockedAtLaunch }), [isLockedAtLaunch]);
+    // The store outlives this tree when Android recreates the activity, so all of it is reset.
+    useLayoutEffect(
+        () => useLockStore.setState({ ...useLockStore.getInitialState(), isLocked: isLockedAtLaunch }),
+        [isLockedAtLaunch],
+    );
 
     useEffect(
         () => appLifecycle.subscribe((status) => recordAppStatus(status, clock, lockEnabled)),
@@ -39,7 +44,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
                 {children}
             </View>
             {isCovered && (
-                <View className="absolute inset-0 bg-background">
+                <PrivacyCover>
                     {isLocked ? (
                         <LockScreen />
                     ) : (
@@ -47,7 +52,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
                             <AppMark size={88} />
                         </View>
                     )}
-                </View>
+                </PrivacyCover>
             )}
         </>
     );

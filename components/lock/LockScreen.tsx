@@ -1,7 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useDeviceUnlock } from '@/hooks/useDeviceUnlock';
 import { ToastContext } from '@/hooks/useToast';
@@ -16,21 +15,12 @@ import { AppMark } from '../ui/AppMark';
 /** Prompts once when it appears, and after that only when Unlock is pressed. */
 export function LockScreen(): ReactNode {
     const { accessibility, clock } = useDependencies();
-    const { requestChoice } = useConfirmation();
     const requestUnlock = useDeviceUnlock();
+    const [isPasscodeMissing, setIsPasscodeMissing] = useState(false);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
     async function unlockApp(): Promise<void> {
-        if ((await requestUnlock('Unlock Evenstep')) === 'noPasscode') {
-            recordUnlock(clock);
-            await requestChoice({
-                title: 'App lock is not protecting your records',
-                message:
-                    'This phone no longer has a passcode, so Evenstep opened without one. Set a passcode in the phone’s settings and app lock will work again.',
-                choices: [],
-                cancelLabel: 'OK',
-            });
-        }
+        setIsPasscodeMissing((await requestUnlock('Unlock Evenstep')) === 'noPasscode');
     }
 
     // Toasts are hidden and silent while the app is locked, so this screen shows its own errors.
@@ -49,13 +39,24 @@ export function LockScreen(): ReactNode {
 
     return (
         <StandaloneScreen>
-            <EmptyState
-                illustration={<AppMark size={88} />}
-                title="Evenstep is locked"
-                message="Use this phone’s passcode, face or fingerprint to open it."
-            >
-                <AppButton label="Unlock" icon={LockOpen} onPress={unlockApp} />
-            </EmptyState>
+            {isPasscodeMissing ? (
+                <EmptyState
+                    icon={LockOpen}
+                    tone="warning"
+                    title="App lock is not protecting your records"
+                    message="This phone no longer has a passcode. Set one in the phone’s settings and app lock will work again."
+                >
+                    <AppButton label="Open Evenstep" onPress={() => recordUnlock(clock)} />
+                </EmptyState>
+            ) : (
+                <EmptyState
+                    illustration={<AppMark size={88} />}
+                    title="Evenstep is locked"
+                    message="Use this phone’s passcode, face or fingerprint to open it."
+                >
+                    <AppButton label="Unlock" icon={LockOpen} onPress={unlockApp} />
+                </EmptyState>
+            )}
             <View className="gap-3">
                 {errorMessage && <Banner tone="danger" message={errorMessage} />}
                 <ToastContext value={showError}>

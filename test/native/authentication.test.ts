@@ -10,6 +10,7 @@ jest.mock('expo-local-authentication', () => ({
     getEnrolledLevelAsync: jest.fn(),
 }));
 jest.mock('expo-screen-capture', () => ({
+    allowScreenCaptureAsync: jest.fn(),
     enableAppSwitcherProtectionAsync: jest.fn(),
     preventScreenCaptureAsync: jest.fn(),
 }));

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
+import { App } from '@/app/App';
 import { updateSettings } from '@/database/settings';
 import { createFakeDependencies } from '../../fakes/dependencies';
 import { insertTestClient } from '../../fixtures/records';
 import { findInaccessibleControls } from '../../support/accessibility';
-import { applyExternalChange, enterText, pressButton } from '../../support/interactions';
+import { applyExternalChange, enterText, flushUpdates, pressButton } from '../../support/interactions';
 import { openClient, renderApp } from '../../support/renderApp';
 
 function createLockedPhone() {
@@ -197,7 +198,7 @@ test('the lock screen says when a call cannot start', async () => {
     expect(screen.getByText(/Could not start the call/)).toBeOnTheScreen();
 });
 
-test('after the phone’s passcode is removed, the app opens with a notice', async () => {
+test('after the phone’s passcode is removed, a notice replaces the lock screen', async () => {
     const dependencies = createLockedPhone();
     dependencies.authentication.isPasscodeSet = false;
 
@@ -205,6 +206,28 @@ test('after the phone’s passcode is removed, the app opens with a notice', asy
 
     expect(screen.getByText(/This phone no longer has a passcode/)).toBeOnTheScreen();
     expect(queryLockScreen()).toBeNull();
+});
+
+test('the notice about the removed passcode leads to the records', async () => {
+    const dependencies = createLockedPhone();
+    dependencies.authentication.isPasscodeSet = false;
+    await renderApp(dependencies);
+
+    await pressButton('Open Evenstep');
+
+    expect(screen.getByText('Marcus T.')).toBeOnTheScreen();
+});
+
+test('an activity that Android recreates in the background shows the records after the unlock', async () => {
+    const dependencies = createLockedPhone();
+    await renderApp(dependencies);
+    await applyExternalChange(() => dependencies.appLifecycle.emit('background'));
+    screen.unmount();
+
+    render(<App dependencies={dependencies} />);
+    await flushUpdates();
+
+    expect(await screen.findByText('Marcus T.')).toBeOnTheScreen();
 });
 
 test('every control of the lock screen has a role and a name', async () => {
