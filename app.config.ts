@@ -80,6 +80,8 @@ const config: ExpoConfig = {
             'expo-local-authentication',
             { faceIDPermission: 'Evenstep uses Face ID to unlock your clients’ records.' },
         ],
+        // With contrast enforced, Android ignores the navigation bar style that follows the app's appearance.
+        ['expo-navigation-bar', { enforceContrast: false }],
         // The interface is English only, so it is not mirrored on a phone set to a right-to-left language.
         ['expo-localization', { supportsRTL: false }],
         [

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { useEffect, useLayoutEffect, useMemo, type ReactNode } from 'react';
@@ -21,6 +22,7 @@ export function AppearanceProvider({ appearance, systemUi, children }: Appearanc
     const { isHighContrastEnabled, isReduceMotionEnabled } = useAccessibilitySettings();
     const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
     const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+    const barContentStyle = colorScheme === 'dark' ? 'light' : 'dark';
 
     useLayoutEffect(() => {
         Uniwind.setTheme(isHighContrastEnabled ? `${colorScheme}-contrast` : appearance);
@@ -52,7 +54,8 @@ export function AppearanceProvider({ appearance, systemUi, children }: Appearanc
                     devInfo: { stylingPrinciples: false },
                 }}
             >
-                <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+                <StatusBar style={barContentStyle} />
+                <NavigationBar style={barContentStyle} />
                 <View className="flex-1 bg-background">{children}</View>
             </HeroUINativeProviderRaw>
         </ThemeContext>
