@@ -87,6 +87,6 @@ export function useSaveGoal(
     return useMutation({ mutationFn: saveValues });
 }
 
-export function useDeleteGoal(goalId: string): UseMutationResult<void, Error, void> {
-    return useRecordMutation(({ database }) => deleteGoal(database, goalId));
+export function useDeleteGoal(): UseMutationResult<void, Error, string> {
+    return useRecordMutation(({ database }, goalId: string) => deleteGoal(database, goalId));
 }

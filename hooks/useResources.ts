@@ -50,6 +50,6 @@ export function useSaveResource(
     );
 }
 
-export function useDeleteResource(resourceId: string): UseMutationResult<void, Error, void> {
-    return useRecordMutation(({ database }) => deleteResource(database, resourceId));
+export function useDeleteResource(): UseMutationResult<void, Error, string> {
+    return useRecordMutation(({ database }, resourceId: string) => deleteResource(database, resourceId));
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { deleteActionStep, saveStepDetails, type StepDetails } from '@/database/actionSteps';
 import { stepFormSchema, type ActionStep, type StepFormValues } from '@/domain/actionStep';
-import { useConfirmation } from './useConfirmation';
+import { useConfirmedDelete } from './useConfirmedDelete';
 import { useDependencies } from './useDependencies';
+import { useConfirmDiscard } from './useLeaveGuard';
 import { useRecordMutation } from './useRecordMutation';
 import { useToast } from './useToast';
 import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
@@ -16,7 +17,8 @@ export interface StepEditor {
     hasUnsavedChanges: boolean;
     /** Saves any unsaved changes, then opens step or, without one, a new step. */
     openStep: (step?: ActionStep) => Promise<void>;
-    closeStep: () => void;
+    /** Asks before discarding unsaved changes. */
+    closeStep: () => Promise<void>;
     /** Resolves false when validation or the write fails. The editor then stays open. */
     saveStep: () => Promise<boolean>;
     /** saveStep, or true at once when there are no unsaved changes. */
@@ -27,7 +29,7 @@ export interface StepEditor {
 /** The state of the one step that is open for editing inside the goal editor. */
 export function useStepEditor(clientId: string, goalId: string): StepEditor {
     const { createId } = useDependencies();
-    const { requestConfirmation } = useConfirmation();
+    const confirmDiscard = useConfirmDiscard();
     const showToast = useToast();
     const form = useValidatedForm(stepFormSchema, NEW_STEP_VALUES);
     const [editedStep, setEditedStep] = useState<StepEditor['editedStep']>(null);
@@ -38,9 +40,12 @@ export function useStepEditor(clientId: string, goalId: string): StepEditor {
     const deleteMutation = useRecordMutation(({ database }, stepId: string) =>
         deleteActionStep(database, stepId),
     );
+    const deleteAfterConfirmation = useConfirmedDelete(deleteMutation, () => setEditedStep(null));
 
-    function closeStep(): void {
-        setEditedStep(null);
+    async function closeStep(): Promise<void> {
+        if (!hasUnsavedChanges || (await confirmDiscard())) {
+            setEditedStep(null);
+        }
     }
 
     async function saveStep(): Promise<boolean> {
@@ -49,7 +54,7 @@ export function useStepEditor(clientId: string, goalId: string): StepEditor {
             await form.submit(async (values) => {
                 await saveMutation.mutateAsync({ ...values, id: editedStep.id, goalId, clientId });
                 showToast(editedStep.isNew ? 'Step added' : 'Step saved');
-                closeStep();
+                setEditedStep(null);
                 isSaved = true;
             });
         }
@@ -67,21 +72,13 @@ export function useStepEditor(clientId: string, goalId: string): StepEditor {
         }
     }
 
-    async function confirmDelete(step: ActionStep): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmDelete(step: ActionStep): Promise<void> {
+        return deleteAfterConfirmation(step.id, {
             title: 'Delete this step?',
             message: `“${step.text}” will be removed from the goal. It cannot be undone.`,
             confirmLabel: 'Delete step',
-            isDestructive: true,
+            successMessage: 'Step deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(step.id, {
-                onSuccess: () => {
-                    showToast('Step deleted');
-                    closeStep();
-                },
-            });
-        }
     }
 
     return {

@@ -11,7 +11,7 @@ import {
 } from '@/domain/copingToolForm';
 import { joinDetails } from '@/domain/text';
 import type { WithClient } from '@/hooks/useClientQuery';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useCopingToolFormData, useDeleteCopingTool, useSaveCopingTool } from '@/hooks/useCopingTools';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -21,12 +21,11 @@ import type { ScreenProps } from '@/types/routes';
 
 function CopingToolForm({ client, tool }: WithClient<{ tool: CopingToolWithUsage | null }>): ReactNode {
     const showToast = useToast();
-    const { requestConfirmation } = useConfirmation();
     const toolId = useRecordId(tool?.id);
     const form = useValidatedForm(copingToolFormSchema, tool ?? NEW_COPING_TOOL_VALUES);
     const leaveScreen = useLeaveGuard(form.formState.isDirty);
     const saveMutation = useSaveCopingTool(client.id);
-    const deleteMutation = useDeleteCopingTool(client.id);
+    const deleteAfterConfirmation = useConfirmedDelete(useDeleteCopingTool(client.id), leaveScreen);
 
     async function saveChanges(values: CopingToolFormValues): Promise<void> {
         await saveMutation.mutateAsync({ ...values, id: toolId });
@@ -34,21 +33,13 @@ function CopingToolForm({ client, tool }: WithClient<{ tool: CopingToolWithUsage
         leaveScreen();
     }
 
-    async function confirmDelete({ name, usageCount }: CopingToolWithUsage): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmDelete({ name, usageCount }: CopingToolWithUsage): Promise<void> {
+        return deleteAfterConfirmation(toolId, {
             title: `Delete “${name}”?`,
             message: formatToolDeleteMessage(usageCount),
             confirmLabel: 'Delete tool',
-            isDestructive: true,
+            successMessage: 'Coping tool deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(toolId, {
-                onSuccess: () => {
-                    showToast('Coping tool deleted');
-                    leaveScreen();
-                },
-            });
-        }
     }
 
     return (

@@ -9,7 +9,7 @@ import { QueryBoundary } from '@/components/shell/QueryBoundary';
 import type { GoalWithSteps } from '@/database/goals';
 import { createGoalFormSchema, getGoalFormValues, type GoalFormValues } from '@/domain/goalForm';
 import { formatCount } from '@/domain/text';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useDeleteGoal, useEditedGoal, useSaveGoal, type EditedGoal } from '@/hooks/useGoals';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -28,14 +28,13 @@ interface GoalFormProps extends EditedGoal {
 
 function GoalForm({ client, goal, goalId, onCreated }: GoalFormProps): ReactNode {
     const showToast = useToast();
-    const { requestConfirmation } = useConfirmation();
     const activationContext = { storedStatus: goal?.status, today: useToday() };
     const form = useValidatedForm(createGoalFormSchema(activationContext), getGoalFormValues(goal));
     const stepEditor = useStepEditor(client.id, goalId);
     const leaveScreen = useLeaveGuard(form.formState.isDirty || stepEditor.hasUnsavedChanges);
     const toggleStep = useStepToggle(() => form.resetField('status', { defaultValue: 'achieved' }));
     const saveMutation = useSaveGoal(client.id, goalId);
-    const deleteMutation = useDeleteGoal(goalId);
+    const deleteAfterConfirmation = useConfirmedDelete(useDeleteGoal(), leaveScreen);
 
     async function saveAndLeave(values: GoalFormValues): Promise<void> {
         if ((await stepEditor.saveUnsavedChanges()) && (await saveMutation.mutateAsync(values))) {
@@ -51,22 +50,14 @@ function GoalForm({ client, goal, goalId, onCreated }: GoalFormProps): ReactNode
         await stepEditor.openStep();
     }
 
-    async function confirmDelete({ title, steps }: GoalWithSteps): Promise<void> {
+    function confirmDelete({ title, steps }: GoalWithSteps): Promise<void> {
         const stepsText = steps.length > 0 ? ` and its ${formatCount(steps.length, 'step')}` : '';
-        const isConfirmed = await requestConfirmation({
+        return deleteAfterConfirmation(goalId, {
             title: 'Delete this goal?',
             message: `This deletes “${title}”${stepsText}. It cannot be undone.`,
             confirmLabel: 'Delete goal',
-            isDestructive: true,
+            successMessage: 'Goal deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(undefined, {
-                onSuccess: () => {
-                    showToast('Goal deleted');
-                    leaveScreen();
-                },
-            });
-        }
     }
 
     return (

@@ -4,7 +4,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { ResourceFields } from '@/components/resources/ResourceFields';
 import { QueryBoundary } from '@/components/shell/QueryBoundary';
 import { NEW_RESOURCE_VALUES, resourceFormSchema, type ResourceFormValues } from '@/domain/resourceForm';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordId } from '@/hooks/useRecordId';
 import {
@@ -19,12 +19,11 @@ import type { ScreenProps } from '@/types/routes';
 
 function ResourceForm({ client, resource }: EditedResource): ReactNode {
     const showToast = useToast();
-    const { requestConfirmation } = useConfirmation();
     const resourceId = useRecordId(resource?.id);
     const form = useValidatedForm(resourceFormSchema, resource ?? NEW_RESOURCE_VALUES);
     const leaveScreen = useLeaveGuard(form.formState.isDirty);
     const saveMutation = useSaveResource(client.id, resourceId);
-    const deleteMutation = useDeleteResource(resourceId);
+    const deleteAfterConfirmation = useConfirmedDelete(useDeleteResource(), leaveScreen);
 
     async function saveChanges(values: ResourceFormValues): Promise<void> {
         await saveMutation.mutateAsync(values);
@@ -32,22 +31,14 @@ function ResourceForm({ client, resource }: EditedResource): ReactNode {
         leaveScreen();
     }
 
-    async function confirmDelete(provider: string): Promise<void> {
-        const isConfirmed = await requestConfirmation({
-            title: `Delete ${provider}?`,
+    function confirmDelete(provider: string): Promise<void> {
+        return deleteAfterConfirmation(resourceId, {
+            title: `Delete “${provider}”?`,
             message:
                 'Its contact, next step and follow-up date go with it. To keep them, set the status to Closed.',
             confirmLabel: 'Delete',
-            isDestructive: true,
+            successMessage: 'Resource deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(undefined, {
-                onSuccess: () => {
-                    showToast('Resource deleted');
-                    leaveScreen();
-                },
-            });
-        }
     }
 
     return (

@@ -12,7 +12,7 @@ import { joinDetails } from '@/domain/text';
 import { useCheckInDate } from '@/hooks/useCheckInDate';
 import { useDeleteCheckIn, useSaveCheckIn } from '@/hooks/useCheckIns';
 import type { WithClient } from '@/hooks/useClientQuery';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import { useDependencies } from '@/hooks/useDependencies';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useIsClientView } from '@/hooks/useSettings';
@@ -34,7 +34,6 @@ interface CheckInFormProps extends WithClient<CheckInFormData> {
 
 export function CheckInForm({ client, checkIn, copingTools, ...dateProps }: CheckInFormProps): ReactNode {
     const { DateTimePicker } = useDependencies();
-    const { requestConfirmation } = useConfirmation();
     const showToast = useToast();
     const today = useToday();
     const isClientView = useIsClientView();
@@ -42,7 +41,7 @@ export function CheckInForm({ client, checkIn, copingTools, ...dateProps }: Chec
     const hasUnsavedChanges = form.formState.isDirty;
     const leaveScreen = useLeaveGuard(hasUnsavedChanges);
     const saveMutation = useSaveCheckIn();
-    const deleteMutation = useDeleteCheckIn();
+    const deleteAfterConfirmation = useConfirmedDelete(useDeleteCheckIn(), leaveScreen);
     const { isOpen: isPickerOpen, openPicker, closePicker } = usePickerState();
     const isSaved = checkIn !== null;
     const clientId = client.id;
@@ -54,21 +53,13 @@ export function CheckInForm({ client, checkIn, copingTools, ...dateProps }: Chec
         leaveScreen();
     }
 
-    async function confirmDelete(checkInId: string): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmDelete(checkInId: string): Promise<void> {
+        return deleteAfterConfirmation(checkInId, {
             title: `Delete the check-in for ${formatDayInSentence(date, today)}?`,
             message: 'Its scores and anything written in it go with it. It cannot be undone.',
             confirmLabel: 'Delete check-in',
-            isDestructive: true,
+            successMessage: 'Check-in deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(checkInId, {
-                onSuccess: () => {
-                    showToast('Check-in deleted');
-                    leaveScreen();
-                },
-            });
-        }
     }
 
     const dateActionLabel = isSaved ? 'Other day' : formatDay(date, today);

@@ -114,10 +114,30 @@ test('opening another step saves the one that was being typed', async () => {
     expect(screen.getByLabelText('Step')).toHaveDisplayValue('Order my birth certificate');
 });
 
-test('Cancel keeps the stored step', async () => {
+test('Cancel, then Discard, keeps the stored step', async () => {
     await openGoalEditor({}, [{}]);
     await pressButton('Edit Order my birth certificate');
     await enterText('Step', 'Order it online');
+
+    await pressButton('Cancel');
+    await pressButton('Discard');
+
+    expect(screen.getByRole('checkbox', { name: 'Order my birth certificate' })).toBeOnTheScreen();
+});
+
+test('Cancel asks before discarding a typed step', async () => {
+    await openGoalEditor();
+    await startStep('Call the DMV');
+
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Step')).toHaveDisplayValue('Call the DMV');
+});
+
+test('Cancel closes an unchanged step without asking', async () => {
+    await openGoalEditor({}, [{}]);
+    await pressButton('Edit Order my birth certificate');
 
     await pressButton('Cancel');
 
