@@ -1,15 +1,13 @@
 import type { ClientPlans } from '@/domain/createHandout';
 import type { Database } from '@/types/database';
-import { listClientActionSteps } from './actionSteps';
 import { listCopingTools } from './copingTools';
-import { listGoals } from './goals';
+import { listGoalsWithSteps } from './goals';
 import { listResources } from './resources';
 import { getWrapPlan, listWrapEntries } from './wrap';
 
 export function getClientPlans(database: Database, clientId: string, today: string): ClientPlans {
     return {
-        goals: listGoals(database, clientId),
-        actionSteps: listClientActionSteps(database, clientId, today),
+        goals: listGoalsWithSteps(database, clientId, today),
         wrapPlan: getWrapPlan(database, clientId),
         wrapEntries: listWrapEntries(database, clientId),
         copingTools: listCopingTools(database, clientId),

@@ -1,4 +1,4 @@
-import { compareTargetDates, goalSchema, type Goal } from '@/domain/goal';
+import { compareGoals, goalSchema, type Goal } from '@/domain/goal';
 import type { Database } from '@/types/database';
 import { listClientActionSteps, listGoalActionSteps, type ListedActionStep } from './actionSteps';
 import { upsertRow } from './rows';
@@ -27,7 +27,7 @@ export function listGoalsWithSteps(database: Database, clientId: string, today: 
     for (const step of listClientActionSteps(database, clientId, today)) {
         goalsById.get(step.goalId)?.steps.push(step);
     }
-    return [...goalsById.values()].sort(compareTargetDates);
+    return [...goalsById.values()].sort(compareGoals);
 }
 
 export function saveGoal(database: Database, goal: Goal): void {

@@ -44,3 +44,8 @@ export function formatDueState({ dueDate, done, doneAt, isOverdue }: DueState, t
     }
     return dueDate && `${isOverdue ? 'Overdue since' : 'Due'} ${formatDayInSentence(dueDate, today)}`;
 }
+
+/** Keeps the order of steps within each of the two groups. */
+export function sortOpenStepsFirst<Step extends ActionStep>(steps: Step[]): Step[] {
+    return [...steps].sort((first, second) => Number(first.done) - Number(second.done));
+}

@@ -1,8 +1,7 @@
 import type { ActionStep } from './actionStep';
 import { COPING_CATEGORY_LABELS, type CopingTool } from './copingTool';
 import { formatFullDate } from './dateFormat';
-import { toCalendarDate } from './dates';
-import { GOAL_STATUS_LABELS, SMART_FIELD_LABELS, type Goal, type GoalStatus } from './goal';
+import { GOAL_STATUS_LABELS, SMART_FIELD_LABELS, type Goal } from './goal';
 import { formatGoalProgress } from './goalProgress';
 import {
     PLAN_KIND_LABELS,
@@ -15,19 +14,25 @@ import {
 } from './handout';
 import { NEED_AREA_LABELS, RESOURCE_STATUS_LABELS, sortResources, type Resource } from './resource';
 import { joinDetails } from './text';
-import { WRAP_SECTION_LABELS, WRAP_SECTIONS, type WrapEntry, type WrapPlan } from './wrap';
+import {
+    filterEntriesBySection,
+    formatWrapVersion,
+    WRAP_SECTION_LABELS,
+    WRAP_SECTIONS,
+    type WrapEntry,
+    type WrapPlan,
+} from './wrap';
+
+type HandoutGoal = Goal & { steps: ActionStep[] };
 
 /** Every record that a handout can contain. Notes and check-ins are not among them. */
 export interface ClientPlans {
-    goals: Goal[];
-    actionSteps: ActionStep[];
+    goals: HandoutGoal[];
     wrapPlan: WrapPlan | null;
     wrapEntries: WrapEntry[];
     copingTools: CopingTool[];
     resources: Resource[];
 }
-
-const GOAL_STATUS_ORDER: GoalStatus[] = ['active', 'draft', 'achieved', 'dropped'];
 
 /** Lines with blank text are omitted. */
 function createRecordBlock(heading: string, lines: HandoutLine[]): HandoutBlock {
@@ -49,8 +54,7 @@ function createStepLine({ text, done, dueDate }: ActionStep): HandoutLine {
     };
 }
 
-function createGoalBlock(goal: Goal, actionSteps: ActionStep[]): HandoutBlock {
-    const steps = actionSteps.filter((step) => step.goalId === goal.id);
+function createGoalBlock({ steps, ...goal }: HandoutGoal): HandoutBlock {
     return createRecordBlock(goal.title, [
         {
             text: joinDetails([
@@ -67,19 +71,19 @@ function createGoalBlock(goal: Goal, actionSteps: ActionStep[]): HandoutBlock {
     ]);
 }
 
-function createGoalBlocks({ goals, actionSteps }: ClientPlans): HandoutBlock[] {
-    const sortedGoals = GOAL_STATUS_ORDER.flatMap((status) => goals.filter((goal) => goal.status === status));
-    return [createPlanBlock('goals'), ...sortedGoals.map((goal) => createGoalBlock(goal, actionSteps))];
+function createGoalBlocks({ goals }: ClientPlans): HandoutBlock[] {
+    return [createPlanBlock('goals'), ...goals.map(createGoalBlock)];
 }
 
 function createWrapBlocks({ wrapPlan, wrapEntries }: ClientPlans): HandoutBlock[] {
-    const versionText = wrapPlan && `Version of ${formatFullDate(toCalendarDate(wrapPlan.versionDate))}`;
+    const versionText = wrapPlan && formatWrapVersion(wrapPlan);
     const sectionBlocks = WRAP_SECTIONS.map((section) =>
         createRecordBlock(
             WRAP_SECTION_LABELS[section],
-            wrapEntries
-                .filter((entry) => entry.section === section)
-                .map((entry) => ({ marker: 'bullet', text: entry.text })),
+            filterEntriesBySection(wrapEntries, section).map((entry) => ({
+                marker: 'bullet',
+                text: entry.text,
+            })),
         ),
     );
     return [

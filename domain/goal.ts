@@ -55,10 +55,20 @@ export const goalSchema = z.object({
 });
 export type Goal = z.infer<typeof goalSchema>;
 
+const STATUS_SORT_ORDERS: Record<GoalStatus, number> = { active: 0, draft: 1, achieved: 2, dropped: 3 };
+
 /** Sorts the earliest targetDate first, and goals without one last. */
-export function compareTargetDates(first: Goal, second: Goal): number {
+function compareTargetDates(first: Goal, second: Goal): number {
     if (first.targetDate === null || second.targetDate === null) {
         return Number(first.targetDate === null) - Number(second.targetDate === null);
     }
     return countDaysBetween(second.targetDate, first.targetDate);
+}
+
+/** Sorts by status, active first, and then by targetDate. */
+export function compareGoals(first: Goal, second: Goal): number {
+    return (
+        STATUS_SORT_ORDERS[first.status] - STATUS_SORT_ORDERS[second.status] ||
+        compareTargetDates(first, second)
+    );
 }

@@ -14,6 +14,7 @@ import { RECORD_ICONS } from '@/components/ui/recordIcons';
 import type { CopingCategory, CopingToolWithUsage } from '@/domain/copingTool';
 import type { WithClient } from '@/hooks/useClientQuery';
 import { useCopingToolsWithUsage, useSaveCopingTool } from '@/hooks/useCopingTools';
+import { useRetainedOrder } from '@/hooks/useRetainedOrder';
 import type { ScreenProps } from '@/types/routes';
 
 function CopingToolList({ client, tools }: WithClient<{ tools: CopingToolWithUsage[] }>): ReactNode {
@@ -22,7 +23,14 @@ function CopingToolList({ client, tools }: WithClient<{ tools: CopingToolWithUsa
     const shareActions = useShareAction(clientId, 'copingTools');
     const saveMutation = useSaveCopingTool(clientId);
     const [category, setCategory] = useState<CopingCategory | null>(null);
-    const matchingTools = tools.filter((tool) => category === null || tool.category === category);
+    const { applyOrder, retainOrder } = useRetainedOrder();
+    const orderedTools = applyOrder(tools);
+    const matchingTools = orderedTools.filter((tool) => category === null || tool.category === category);
+
+    function toggleFavorite(tool: CopingToolWithUsage): void {
+        retainOrder(orderedTools);
+        saveMutation.mutate({ ...tool, favorite: !tool.favorite });
+    }
 
     // Both clear the filter, which could otherwise hide the tool that is added.
     function openNewToolForm(): void {
@@ -46,7 +54,7 @@ function CopingToolList({ client, tools }: WithClient<{ tools: CopingToolWithUsa
         <ListScreen
             subtitle={client.displayName}
             headerActions={shareActions}
-            floatingAction={{ label: 'Add a tool', onPress: openNewToolForm }}
+            floatingAction={{ label: 'Add Tool', onPress: openNewToolForm }}
             header={
                 <>
                     <RowGroup>
@@ -67,7 +75,7 @@ function CopingToolList({ client, tools }: WithClient<{ tools: CopingToolWithUsa
                 <CopingToolCard
                     tool={tool}
                     onPress={() => navigation.navigate('CopingToolForm', { clientId, toolId: tool.id })}
-                    onToggleFavorite={() => saveMutation.mutate({ ...tool, favorite: !tool.favorite })}
+                    onToggleFavorite={() => toggleFavorite(tool)}
                 />
             )}
             emptyState={

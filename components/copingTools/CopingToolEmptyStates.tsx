@@ -19,7 +19,7 @@ export function NoCopingTools({
             title="No coping tools yet"
             message="Collect the things that help, so they are easy to find on a hard day."
         >
-            <AppButton label="Add a tool" icon={Plus} onPress={onAdd} />
+            <AppButton label="Add Tool" icon={Plus} onPress={onAdd} />
             <AppButton label="Starter tools" variant="secondary" onPress={onOpenLibrary} />
         </EmptyState>
     );

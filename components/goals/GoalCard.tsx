@@ -31,7 +31,7 @@ interface GoalCardProps {
     onToggleStep: ToggleStep;
 }
 
-/** Steps done today stay listed at their index, so that an accidental toggle can be reversed. */
+/** Steps done today stay listed, so that an accidental toggle can be reversed. */
 function CurrentSteps({ goal, today, onOpen, onToggleStep }: GoalCardProps): ReactNode {
     const currentSteps = goal.steps.filter((step) => !step.done || isDoneOnDate(step, today));
     const remainingCount = currentSteps.length - MAX_LISTED_STEP_COUNT;

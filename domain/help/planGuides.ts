@@ -35,7 +35,7 @@ export const SUPPORTS_GUIDE: Guide = {
             heading: 'Coping tools',
             steps: [
                 'Open the client and tap Coping Tools.',
-                'Tap Add a tool and use their words, or pick an idea from Starter tools.',
+                'Tap Add Tool and use their words, or pick an idea from Starter tools.',
                 'Tap the star on the ones that work best. Favorites also show in Crisis support.',
             ],
         },

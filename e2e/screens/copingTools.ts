@@ -16,7 +16,7 @@ export const copingToolsTour: Tour = async (preview) => {
     await preview.open();
     await preview.openClient('Jo P.', 'Coping Tools');
     await preview.inspect('coping-tool-list-empty');
-    await preview.pressButton('Add a tool');
+    await preview.pressButton('Add Tool');
     await preview.pressButton('Save tool');
     await preview.inspect('coping-tool-form-error');
     await preview.enterText(

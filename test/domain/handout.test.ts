@@ -80,6 +80,13 @@ test('active goals come before achieved ones', () => {
     expect(readText('goals')).toMatch(/Current.*Finished/s);
 });
 
+test('goals of one status are ordered by target date, as in the goal list', () => {
+    insertTestGoal(database, { id: 'a', title: 'Later', targetDate: '2027-06-01' });
+    insertTestGoal(database, { id: 'b', title: 'Sooner', targetDate: '2027-02-01' });
+
+    expect(readText('goals')).toMatch(/Sooner.*Later/s);
+});
+
 test('WRAP has only its filled sections, in plan order', () => {
     insertTestWrapEntry(database, { section: 'crisisPlan', text: 'Call Andre' });
     insertTestWrapEntry(database, { section: 'wellnessToolbox', text: 'Walk' });

@@ -11,7 +11,7 @@ import { openClient } from '../../support/renderApp';
 async function openNewForm() {
     const dependencies = createDependenciesWithClient();
     await openClient(dependencies, 'Coping Tools');
-    await pressButton('Add a tool');
+    await pressButton('Add Tool');
     return dependencies;
 }
 

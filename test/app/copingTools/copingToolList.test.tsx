@@ -45,6 +45,14 @@ test('the star marks a tool as a favorite', async () => {
     expect(screen.getByRole('checkbox', { name: 'Favorite, Walk' })).toBeChecked();
 });
 
+test('a toggled tool keeps its index, so that a second tap reverses the toggle', async () => {
+    await openList();
+
+    await pressControl('checkbox', 'Favorite, Walk');
+
+    expect(listToolNames()).toEqual(['Box breathing', 'Walk']);
+});
+
 test('a favorite is listed first', async () => {
     const dependencies = createDependenciesWithTools();
     insertTestCopingTool(dependencies.database, { name: 'Yoga', favorite: true });
@@ -74,7 +82,7 @@ test('a filter without matches can be cleared', async () => {
 test('a tool that is added under another category’s filter is listed', async () => {
     await openList();
     await pressControl('radio', 'Physical');
-    await pressButton('Add a tool');
+    await pressButton('Add Tool');
     await enterText('Name', 'Tea');
 
     await pressButton('Save tool');

@@ -3,11 +3,15 @@ import { TEST_NOW, TEST_TODAY, TEST_YESTERDAY } from '../../fixtures/time';
 import { findInaccessibleControls } from '../../support/accessibility';
 import { simulateFullDisk, simulateReadFailure } from '../../support/database';
 import { getOnlyGoal, listStepRows, openGoalList } from '../../support/goals';
-import { applyExternalChange, pressButton, pressControl } from '../../support/interactions';
+import { applyExternalChange, goBack, pressButton, pressControl } from '../../support/interactions';
 
 const TWO_STEPS = [{ text: 'Pick up the form' }, { text: 'Go to the DMV' }];
 
-test('acceptance check 4, step progress: ticking both steps reads 2 of 2 and offers to mark the goal achieved', async () => {
+function listStepTexts() {
+    return screen.getAllByText(/^(Pick up|Go to) the/).map((node) => node.props.children);
+}
+
+test('acceptance check 4, step progress: checking both steps reads 2 of 2 and offers to mark the goal achieved', async () => {
     await openGoalList({}, TWO_STEPS);
 
     await pressControl('checkbox', /^Pick up the form/);
@@ -17,7 +21,7 @@ test('acceptance check 4, step progress: ticking both steps reads 2 of 2 and off
     expect(screen.getByRole('button', { name: 'Mark achieved' })).toBeOnTheScreen();
 });
 
-test('ticking a step while another is open offers nothing', async () => {
+test('checking a step while another is open offers nothing', async () => {
     await openGoalList({}, TWO_STEPS);
 
     await pressControl('checkbox', /^Pick up the form/);
@@ -45,12 +49,36 @@ test('declining the offer keeps the goal active and the step done', async () => 
     expect(screen.getByRole('checkbox', { name: /^Order my birth/ })).toBeChecked();
 });
 
-test('a step done today can be unticked in the list', async () => {
+test('a step done today can be unchecked in the list', async () => {
     const { database } = await openGoalList({}, [{ done: true, doneAt: TEST_NOW }]);
 
     await pressControl('checkbox', 'Order my birth certificate, Done today');
 
     expect(listStepRows(database)).toMatchObject([{ done: 0, doneAt: null }]);
+});
+
+test('a step done today is listed after the open ones', async () => {
+    await openGoalList({}, [{ ...TWO_STEPS[0], done: true, doneAt: TEST_NOW }, TWO_STEPS[1]]);
+
+    expect(listStepTexts()).toEqual(['Go to the DMV', 'Pick up the form']);
+});
+
+test('a toggled step keeps its index', async () => {
+    await openGoalList({}, TWO_STEPS);
+
+    await pressControl('checkbox', /^Pick up the form/);
+
+    expect(listStepTexts()).toEqual(['Pick up the form', 'Go to the DMV']);
+});
+
+test('toggled steps are sorted again on return to the list', async () => {
+    await openGoalList({}, TWO_STEPS);
+    await pressControl('checkbox', /^Pick up the form/);
+
+    await pressButton('Add Goal');
+    await goBack();
+
+    expect(listStepTexts()).toEqual(['Go to the DMV', 'Pick up the form']);
 });
 
 test('a step done on an earlier day is counted but not listed', async () => {
@@ -85,7 +113,7 @@ test('a dropped goal shows how many of its steps are overdue', async () => {
     ).toBeOnTheScreen();
 });
 
-test('on a full disk a tick is reported and the step stays open', async () => {
+test('on a full disk a toggle is reported and the step stays open', async () => {
     const { database } = await openGoalList({}, [{}]);
     simulateFullDisk(database);
 
