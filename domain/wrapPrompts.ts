@@ -56,12 +56,25 @@ export const WRAP_PROMPTS: Record<WrapSection, WrapPrompt> = {
     },
 };
 
-/** Appends starter to text as a new sentence, with a trailing space to continue from. */
-export function appendSentenceStarter(text: string, starter: string): string {
-    const previousText = text.trimEnd();
+const SENTENCE_END_PATTERN = /[.!?…,;:]["”’)]?$/;
+
+/** Removes the last sentence of text when it consists of one of starters and nothing else. */
+function removeUnfinishedStarter(text: string, starters: string[]): string {
+    const precedingTexts = starters
+        .filter((starter) => text.endsWith(starter))
+        .map((starter) => text.slice(0, -starter.length).trimEnd());
+    return precedingTexts.find((prefix) => prefix === '' || SENTENCE_END_PATTERN.test(prefix)) ?? text;
+}
+
+/**
+ * Appends starter to text as a new sentence, with a trailing space to continue from. It replaces a member of
+ * starters that nothing was typed after.
+ */
+export function appendSentenceStarter(text: string, starter: string, starters: string[]): string {
+    const previousText = removeUnfinishedStarter(text.trimEnd(), starters);
     if (previousText === '') {
         return `${starter} `;
     }
-    const separator = /[.!?…,;:]["”’)]?$/.test(previousText) ? ' ' : '. ';
+    const separator = SENTENCE_END_PATTERN.test(previousText) ? ' ' : '. ';
     return `${previousText}${separator}${starter} `;
 }

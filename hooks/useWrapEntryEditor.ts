@@ -11,11 +11,14 @@ import { useRecordMutation } from './useRecordMutation';
 import { useToast } from './useToast';
 import { useValidatedForm, type ValidatedForm } from './useValidatedForm';
 
-type EditorTarget = { mode: 'add'; section: WrapSection } | { mode: 'edit'; entryId: string };
+type EditorTarget =
+    { mode: 'add'; section: WrapSection; hasAddedEntry: boolean } | { mode: 'edit'; entryId: string };
 
 export interface WrapEntryEditor {
     form: ValidatedForm<WrapEntryFormValues, WrapEntryFormValues>;
     isAdding: boolean;
+    /** True while isAdding and the field has no text. */
+    isNewEntryEmpty: boolean;
     editedEntry: WrapEntry | undefined;
     startAdding: (section: WrapSection) => Promise<boolean>;
     startEditing: (entry: WrapEntry) => Promise<boolean>;
@@ -29,12 +32,13 @@ export interface WrapEntryEditor {
 export function useWrapEntryEditor(clientId: string, entries: WrapEntry[]): WrapEntryEditor {
     const showToast = useToast();
     const confirmDiscard = useConfirmDiscard();
-    const addEntry = useRecordMutation(addWrapEntry);
-    const updateEntry = useRecordMutation(updateWrapEntry);
+    const addMutation = useRecordMutation(addWrapEntry);
+    const updateMutation = useRecordMutation(updateWrapEntry);
     const [target, setTarget] = useState<EditorTarget | null>(null);
     const form = useValidatedForm(wrapEntryFormSchema, { text: '' });
     const { reset } = form;
     const { isDirty, isSubmitSuccessful } = form.formState;
+    const isAdding = target?.mode === 'add';
     const editedEntry =
         target?.mode === 'edit' ? entries.find((entry) => entry.id === target.entryId) : undefined;
     useLeaveGuard(isDirty);
@@ -56,24 +60,34 @@ export function useWrapEntryEditor(clientId: string, entries: WrapEntry[]): Wrap
 
     async function saveValues({ text }: WrapEntryFormValues): Promise<void> {
         if (target?.mode === 'add') {
-            await addEntry.mutateAsync({ clientId, section: target.section, text });
+            await addMutation.mutateAsync({ clientId, section: target.section, text });
             showToast('Entry added');
+            setTarget({ ...target, hasAddedEntry: true });
             return;
         }
         if (editedEntry && text !== editedEntry.text) {
-            await updateEntry.mutateAsync({ ...editedEntry, text });
+            await updateMutation.mutateAsync({ ...editedEntry, text });
             showToast('Entry saved');
         }
         setTarget(null);
     }
 
+    async function save(): Promise<void> {
+        // The second press of a double tap finds the field emptied by the first, which is not an input error.
+        const isRepeatedPress = isAdding && target.hasAddedEntry && !isDirty;
+        if (!isRepeatedPress) {
+            await form.submit(saveValues);
+        }
+    }
+
     return {
         form,
-        isAdding: target?.mode === 'add',
+        isAdding,
+        isNewEntryEmpty: isAdding && !isDirty,
         editedEntry,
-        startAdding: (section) => changeTarget({ mode: 'add', section }),
+        startAdding: (section) => changeTarget({ mode: 'add', section, hasAddedEntry: false }),
         startEditing: (entry) => changeTarget({ mode: 'edit', entryId: entry.id }, entry.text),
         close: () => changeTarget(null),
-        save: () => form.submit(saveValues),
+        save,
     };
 }

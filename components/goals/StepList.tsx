@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ListedActionStep } from '@/database/actionSteps';
@@ -8,13 +7,12 @@ import type { StepEditor } from '@/hooks/useStepEditor';
 import type { ToggleStep } from '@/hooks/useStepToggle';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useTime';
+import { AddRow } from '../ui/AddRow';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { RowGroup } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeading } from '../ui/SectionHeading';
-import { Touchable } from '../ui/Touchable';
 import { GoalProgress } from './GoalProgress';
 import { StepCheckbox } from './StepCheckbox';
 import { StepForm } from './StepForm';
@@ -26,17 +24,6 @@ interface StepListProps {
     editor: StepEditor;
     onToggleStep: ToggleStep;
     onAddStep: () => void;
-}
-
-function AddStepRow({ onPress }: { onPress: () => void }): ReactNode {
-    return (
-        <Touchable label="Add step" onPress={onPress} className="flex-row items-center gap-3.5 px-5 py-3.5">
-            <Icon icon={Plus} color="accent" />
-            <AppText weight="semibold" color="accent" className="shrink">
-                Add step
-            </AppText>
-        </Touchable>
-    );
 }
 
 function EditStepButton({ stepText, onPress }: { stepText: string; onPress: () => void }): ReactNode {
@@ -91,7 +78,11 @@ export function StepList({ steps, editor, onToggleStep, onAddStep }: StepListPro
                         onPress={() => setRowLimit(rowLimit + STEP_PAGE_SIZE)}
                     />
                 )}
-                {editedStep?.isNew ? <StepForm editor={editor} /> : <AddStepRow onPress={onAddStep} />}
+                {editedStep?.isNew ? (
+                    <StepForm editor={editor} />
+                ) : (
+                    <AddRow label="Add step" className="gap-3.5 px-5" onPress={onAddStep} />
+                )}
             </RowGroup>
         </>
     );

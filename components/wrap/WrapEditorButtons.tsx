@@ -4,18 +4,17 @@ import { AppButton } from '../ui/AppButton';
 import { ButtonRow } from '../ui/ButtonRow';
 
 export function WrapEditorButtons({ editor }: { editor: WrapEntryEditor }): ReactNode {
-    const { isDirty, isSubmitting } = editor.form.formState;
     return (
         <ButtonRow>
             <AppButton
-                label={editor.isAdding && !isDirty ? 'Done' : 'Cancel'}
+                label={editor.isNewEntryEmpty ? 'Done' : 'Cancel'}
                 variant="secondary"
                 className="min-w-28"
                 onPress={() => void editor.close()}
             />
             <AppButton
                 label={editor.isAdding ? 'Add entry' : 'Save entry'}
-                isBusy={isSubmitting}
+                isBusy={editor.form.formState.isSubmitting}
                 className="grow"
                 onPress={() => void editor.save()}
             />

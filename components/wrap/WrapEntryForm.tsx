@@ -15,20 +15,20 @@ interface WrapEntryFormProps {
 }
 
 /** The editor's buttons are in the screen's footer, except at large text, where they follow the field. */
-export function WrapEntryForm({ editor, label, starters, onLayout }: WrapEntryFormProps): ReactNode {
+export function WrapEntryForm({ editor, label, starters = [], onLayout }: WrapEntryFormProps): ReactNode {
     const inputRef = useRef<TextInput>(null);
     const isLargeText = useIsLargeText();
     const { form } = editor;
 
     function insertStarter(starter: string): void {
-        const text = appendSentenceStarter(form.getValues('text'), starter);
+        const text = appendSentenceStarter(form.getValues('text'), starter, starters);
         form.setValue('text', text, { shouldDirty: true, shouldValidate: true });
         inputRef.current?.focus();
     }
 
     return (
         <View className="gap-2.5 px-4 pt-3 pb-4" onLayout={onLayout}>
-            {starters && <SentenceStarters starters={starters} onSelect={insertStarter} />}
+            {starters.length > 0 && <SentenceStarters starters={starters} onSelect={insertStarter} />}
             <TextField
                 ref={inputRef}
                 control={form.control}
@@ -38,7 +38,7 @@ export function WrapEntryForm({ editor, label, starters, onLayout }: WrapEntryFo
                 multiline
                 returnKeyType={editor.isAdding ? 'next' : 'done'}
                 submitBehavior="submit"
-                onSubmitEditing={() => void editor.save()}
+                onSubmitEditing={() => void (editor.isNewEntryEmpty ? editor.close() : editor.save())}
             />
             {isLargeText && <WrapEditorButtons editor={editor} />}
         </View>

@@ -1,28 +1,14 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import type { WrapEntry, WrapSection } from '@/domain/wrap';
 import { getPage, getStartIndexContaining } from '@/domain/wrapPages';
 import { WRAP_PROMPTS } from '@/domain/wrapPrompts';
 import { useWrapEntryActions } from '@/hooks/useWrapEntryActions';
 import type { WrapEntryEditor } from '@/hooks/useWrapEntryEditor';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
+import { AddRow } from '../ui/AddRow';
 import { SortableEntryList, type AnimatedScrollViewRef } from './SortableEntryList';
 import { WrapEntryForm } from './WrapEntryForm';
 import { WrapEntryPager } from './WrapEntryPager';
 import { WrapEntryRow } from './WrapEntryRow';
-
-function AddEntryButton({ onPress }: { onPress: () => void }): ReactNode {
-    return (
-        <Touchable label="Add entry" onPress={onPress} className="flex-row items-center gap-2 px-4 py-3.5">
-            <Icon icon={Plus} color="accent" />
-            <AppText weight="semibold" color="accent" className="shrink">
-                Add entry
-            </AppText>
-        </Touchable>
-    );
-}
 
 interface WrapSectionEntriesProps {
     section: WrapSection;
@@ -104,7 +90,7 @@ export function WrapSectionEntries({
                     onLayout={() => scrollViewRef.current?.assureFocusedInputVisible()}
                 />
             ) : (
-                <AddEntryButton onPress={() => void startAdding()} />
+                <AddRow label="Add entry" className="gap-2 px-4" onPress={() => void startAdding()} />
             )}
         </>
     );

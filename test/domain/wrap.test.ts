@@ -2,6 +2,8 @@ import { formatWrapVersion } from '@/domain/wrap';
 import { formatPageRange, getPage } from '@/domain/wrapPages';
 import { appendSentenceStarter } from '@/domain/wrapPrompts';
 
+const STARTERS = ['I enjoy', 'I notice that I', 'Then I will'];
+
 test('the version is the local date of versionDate', () => {
     const plan = { id: 'plan', clientId: 'client', versionDate: '2027-01-09T04:00:00.000Z' };
 
@@ -14,7 +16,21 @@ test.each([
     ['Payday. ', 'Payday. Then I will '],
     ['I hear “no.”', 'I hear “no.” Then I will '],
 ])('a starter after %j gives %j', (text, expectedText) => {
-    expect(appendSentenceStarter(text, 'Then I will')).toBe(expectedText);
+    expect(appendSentenceStarter(text, 'Then I will', STARTERS)).toBe(expectedText);
+});
+
+test.each([
+    ['Then I will ', 'Then I will '],
+    ['I notice that I ', 'Then I will '],
+    ['Payday. I notice that I ', 'Payday. Then I will '],
+])('the unfinished starter in %j is replaced, giving %j', (text, expectedText) => {
+    expect(appendSentenceStarter(text, 'Then I will', STARTERS)).toBe(expectedText);
+});
+
+test('the words of a starter are kept when they end a longer sentence', () => {
+    expect(appendSentenceStarter('I do what I enjoy', 'Then I will', STARTERS)).toBe(
+        'I do what I enjoy. Then I will ',
+    );
 });
 
 test.each([

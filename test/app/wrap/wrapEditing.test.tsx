@@ -49,12 +49,39 @@ test('a double tap adds one entry', async () => {
     expect(listTriggerTexts(database)).toEqual(['Payday', 'Crowds']);
 });
 
+test('a second tap after the entry was added shows no error', async () => {
+    await typeNewEntry('Crowds');
+
+    await pressButton('Add entry');
+    await pressButton('Add entry');
+
+    expect(screen.queryByText('Entry is missing')).toBeNull();
+});
+
 test('a sentence starter follows the typed text', async () => {
     await typeNewEntry('Crowds');
 
     await pressButton('Then I will…');
 
     expect(screen.getByLabelText('New entry')).toHaveDisplayValue('Crowds. Then I will ');
+});
+
+test('a double tap on a sentence starter adds it once', async () => {
+    await typeNewEntry('Crowds');
+
+    await pressButton('Then I will…');
+    await pressButton('Then I will…');
+
+    expect(screen.getByLabelText('New entry')).toHaveDisplayValue('Crowds. Then I will ');
+});
+
+test('the return key closes an empty new entry', async () => {
+    await typeNewEntry('');
+
+    fireEvent(screen.getByLabelText('New entry'), 'submitEditing');
+    await flushUpdates();
+
+    expect(screen.queryByLabelText('New entry')).toBeNull();
 });
 
 test('a blank entry is refused, with accessible controls', async () => {

@@ -28,7 +28,7 @@ test('the order set by Move up survives a restart', async () => {
     expect(listVisibleTexts()).toEqual(['Trigger 3', 'Trigger 1', 'Trigger 2']);
 });
 
-test('a move announces the new position once', async () => {
+test('a move announces the new index once', async () => {
     const { accessibility } = await openTriggers();
     await pressButton('Payday');
 
