@@ -32,12 +32,33 @@ export function sanitizeInputText(text: string, isMultiline: boolean): string {
     return isMultiline ? storableText : storableText.replace(/[\r\n]+/g, ' ');
 }
 
-/** The start of text on one line. Past maxLength code points it ends in "…", after a whole word if it can. */
-export function createExcerpt(text: string, maxLength: number): string {
-    const characters = [...text.replace(/\s+/g, ' ').trim()];
+function collapseWhitespace(text: string): string {
+    return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Past maxLength code points, the result ends in "…", after a whole word if it can. */
+function truncateText(text: string, maxLength: number): string {
+    const characters = [...text];
     if (characters.length <= maxLength) {
-        return characters.join('');
+        return text;
     }
     const lastSpaceIndex = characters.lastIndexOf(' ', maxLength);
     return `${characters.slice(0, lastSpaceIndex > maxLength / 2 ? lastSpaceIndex : maxLength).join('')}…`;
+}
+
+/** The first maxLength code points of text, on one line. */
+export function createExcerpt(text: string, maxLength: number): string {
+    return truncateText(collapseWhitespace(text), maxLength);
+}
+
+const MAX_EXCERPT_LINE_COUNT = 6;
+
+/** createExcerpt for lists and addresses: it keeps the line breaks between the first non-blank lines. */
+export function createMultilineExcerpt(text: string, maxLength: number): string {
+    const lines = text
+        .split(/[\r\n]/)
+        .map(collapseWhitespace)
+        .filter(Boolean);
+    const ellipsis = lines.length > MAX_EXCERPT_LINE_COUNT ? '…' : '';
+    return truncateText(lines.slice(0, MAX_EXCERPT_LINE_COUNT).join('\n') + ellipsis, maxLength);
 }

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { COPING_CATEGORY_LABELS, formatUsageCount, type CopingToolWithUsage } from '@/domain/copingTool';
-import { createExcerpt, joinAccessibilityLabel, joinDetails } from '@/domain/text';
+import { createMultilineExcerpt, joinAccessibilityLabel, joinDetails } from '@/domain/text';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -51,7 +51,7 @@ function FavoriteToggle({ tool, onToggleFavorite }: Omit<CopingToolCardProps, 'o
 export function CopingToolCard({ tool, onPress, onToggleFavorite }: CopingToolCardProps): ReactNode {
     const isLargeText = useIsLargeText();
     const detail = joinDetails([COPING_CATEGORY_LABELS[tool.category], formatUsageCount(tool.usageCount)]);
-    const howToExcerpt = createExcerpt(tool.howTo, MAX_HOW_TO_EXCERPT_LENGTH);
+    const howToExcerpt = createMultilineExcerpt(tool.howTo, MAX_HOW_TO_EXCERPT_LENGTH);
     return (
         <Card>
             <Touchable

@@ -6,7 +6,7 @@ import type { ListedResource } from '@/database/resources';
 import { formatDayInSentence } from '@/domain/dateFormat';
 import { findPhoneNumbers, formatPhoneNumber } from '@/domain/phoneNumbers';
 import { RESOURCE_STATUS_LABELS } from '@/domain/resource';
-import { createExcerpt, joinAccessibilityLabel } from '@/domain/text';
+import { createMultilineExcerpt, joinAccessibilityLabel } from '@/domain/text';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { AppText } from '../ui/AppText';
 import { Badge, createOverdueBadge, type BadgeProps } from '../ui/Badge';
@@ -43,10 +43,10 @@ export function ResourceCard({ resource, today, onOpen }: ResourceCardProps): Re
     const isLargeText = useIsLargeText();
     const { provider, needArea, contact, nextStep } = resource;
     const badges = listBadges(resource, today);
-    const nextStepText = nextStep && `Next: ${createExcerpt(nextStep, MAX_EXCERPT_LENGTH)}`;
+    const nextStepText = nextStep && `Next: ${createMultilineExcerpt(nextStep, MAX_EXCERPT_LENGTH)}`;
     const phoneNumbers = findPhoneNumbers(contact);
     const isContactInCallRow = phoneNumbers.some(({ number }) => number === contact);
-    const contactText = isContactInCallRow ? '' : createExcerpt(contact, MAX_EXCERPT_LENGTH);
+    const contactText = isContactInCallRow ? '' : createMultilineExcerpt(contact, MAX_EXCERPT_LENGTH);
 
     return (
         <RowGroup>

@@ -52,7 +52,7 @@ test.each([
     },
 );
 
-test('the caseload’s overdue badge counts a late resource together with a late step', async () => {
+test('the caseload’s overdue badge counts an overdue resource together with an overdue step', async () => {
     insertTestResource(dependencies.database, { followUpDate: TEST_YESTERDAY });
     insertTestGoal(dependencies.database);
     insertTestActionStep(dependencies.database, { dueDate: TEST_YESTERDAY });
@@ -68,6 +68,12 @@ test('calling dials the chosen number without its extension', async () => {
     await pressButton('Call (510) 555-0142, ext. 12, Harbor Housing');
 
     expect(dependencies.links.openUrl.mock.calls).toEqual([['tel:5105550142']]);
+});
+
+test('a multi-line contact keeps its line breaks', async () => {
+    await openResourceList({ contact: '510-555-0142\n88 Alder St' });
+
+    expect(screen.getByText(/88 Alder St/).props.children).toBe('510-555-0142\n88 Alder St');
 });
 
 test('a contact without a phone number offers no call', async () => {
