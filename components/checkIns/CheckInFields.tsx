@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import type { CheckInFormInput } from '@/domain/checkInForm';
 import type { CopingTool } from '@/domain/copingTool';
 import { METRICS } from '@/domain/scores';
+import { useIsClientView } from '@/hooks/useSettings';
 import { TextField } from '../forms/TextField';
 import { Card } from '../ui/Card';
 import { CopingToolsField } from './CopingToolsField';
@@ -16,6 +17,9 @@ interface CheckInFieldsProps {
 }
 
 export function CheckInFields({ control, clientId, copingTools }: CheckInFieldsProps): ReactNode {
+    const visibilityText = useIsClientView()
+        ? 'Your worker can read this.'
+        : 'The client can read today’s check-in when you hand them the phone.';
     return (
         <>
             <Card className="gap-4 p-4">
@@ -32,7 +36,7 @@ export function CheckInFields({ control, clientId, copingTools }: CheckInFieldsP
                     control={control}
                     name="note"
                     label="Anything else?"
-                    hint="Optional. What went well, or what was hard."
+                    hint={`Optional. What went well, or what was hard. ${visibilityText}`}
                     multiline
                     className="min-h-24"
                 />

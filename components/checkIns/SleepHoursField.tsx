@@ -18,7 +18,7 @@ const LABEL = 'Hours slept';
 const INPUT_TEXT_WIDTH = 34;
 const INPUT_PADDING_WIDTH = 32;
 
-function StepButton(props: { label: string; icon: LucideIcon; onPress: () => void }): ReactNode {
+function StepperButton(props: { label: string; icon: LucideIcon; onPress: () => void }): ReactNode {
     return (
         <View className="rounded-full border border-outline bg-accent-tint">
             <IconButton {...props} />
@@ -54,7 +54,7 @@ export function SleepHoursField({
                     </AppText>
                 </View>
                 <View className="max-w-full flex-row items-center gap-1.5">
-                    <StepButton label="Half an hour less" icon={Minus} onPress={() => applyStep(-1)} />
+                    <StepperButton label="Half an hour less" icon={Minus} onPress={() => applyStep(-1)} />
                     <View
                         className="shrink"
                         style={{ width: INPUT_TEXT_WIDTH * fontScale + INPUT_PADDING_WIDTH }}
@@ -71,7 +71,7 @@ export function SleepHoursField({
                             className="text-center"
                         />
                     </View>
-                    <StepButton label="Half an hour more" icon={Plus} onPress={() => applyStep(1)} />
+                    <StepperButton label="Half an hour more" icon={Plus} onPress={() => applyStep(1)} />
                 </View>
             </View>
         </FieldFrame>

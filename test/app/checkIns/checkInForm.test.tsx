@@ -26,6 +26,14 @@ async function openSavedForm(overrides = {}) {
     return { ...dependencies, checkIn };
 }
 
+async function openClientViewForm() {
+    const dependencies = createDependenciesWithClient();
+    insertTestCheckIn(dependencies.database);
+    updateDeviceState(dependencies.database, { clientViewClientId: DEFAULT_CLIENT_ID });
+    await renderApp(dependencies);
+    await pressButton(/^Today’s check-in/);
+}
+
 test('acceptance check 6, one check-in per day: a second one edits the first, and the count stays at 1', async () => {
     const { database, checkIn } = await openSavedForm({ mood: 4, energy: 3 });
     await pressControl('radio', '2 – low, Mood');
@@ -156,13 +164,20 @@ test('a cancelled delete keeps the check-in', async () => {
     expect(countRows(database, 'checkIns')).toBe(1);
 });
 
-test('client view offers no date control and no delete', async () => {
-    const dependencies = createDependenciesWithClient();
-    insertTestCheckIn(dependencies.database);
-    updateDeviceState(dependencies.database, { clientViewClientId: DEFAULT_CLIENT_ID });
-    await renderApp(dependencies);
+test('the note field tells the worker that the client can read it', async () => {
+    await openNewForm();
 
-    await pressButton(/^Today’s check-in/);
+    expect(screen.getByText(/The client can read today’s check-in/)).toBeOnTheScreen();
+});
+
+test('in client view, the note field says that the worker can read it', async () => {
+    await openClientViewForm();
+
+    expect(screen.getByText(/Your worker can read this/)).toBeOnTheScreen();
+});
+
+test('client view offers no date control and no delete', async () => {
+    await openClientViewForm();
 
     expect(screen.getByRole('heading', { name: 'How is today, Marc?' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Check-in date|Delete/ })).toBeNull();

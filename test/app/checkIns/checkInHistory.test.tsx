@@ -72,7 +72,7 @@ test('selecting a scale shows its summary', async () => {
     expect(screen.getByText('Cravings/stress average 2.0, down from 4.0')).toBeOnTheScreen();
 });
 
-test('the summary moves on with the date without a restart', async () => {
+test('the summary updates on a new day without a restart', async () => {
     const { clock } = await openHistory([
         { date: '2026-12-30', mood: 2, stress: 4 },
         { date: TEST_TODAY, mood: 4, stress: 1 },
