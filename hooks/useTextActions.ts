@@ -1,4 +1,5 @@
 import { useDependencies } from './useDependencies';
+import { useExclusiveAction } from './useExclusiveAction';
 import { useToast } from './useToast';
 
 interface TextActions {
@@ -10,6 +11,7 @@ interface TextActions {
 export function useTextActions(): TextActions {
     const { clipboard, shareSheet } = useDependencies();
     const showToast = useToast();
+    const runExclusively = useExclusiveAction();
 
     return {
         copyText: (text) =>
@@ -18,8 +20,10 @@ export function useTextActions(): TextActions {
                 () => showToast('Could not copy. Please try again.', { isError: true }),
             ),
         shareText: (text) =>
-            shareSheet
-                .shareText(text)
-                .catch(() => showToast('Could not open sharing. Please try again.', { isError: true })),
+            runExclusively(() =>
+                shareSheet
+                    .shareText(text)
+                    .catch(() => showToast('Could not open sharing. Please try again.', { isError: true })),
+            ),
     };
 }

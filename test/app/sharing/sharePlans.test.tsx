@@ -59,7 +59,7 @@ test('every line of the shared text is on screen first', async () => {
     expect(lines.filter((line) => screen.queryAllByText(line).length === 0)).toEqual([]);
 });
 
-test('an unticked plan is left out', async () => {
+test('an unchecked plan is omitted', async () => {
     await openSharePlans();
     await pressControl('checkbox', /^WRAP/);
 
@@ -119,6 +119,16 @@ test('a second tap while the print dialog opens prints nothing more', async () =
     expect(dependencies.printer.printHtml).toHaveBeenCalledTimes(1);
 });
 
+test('a second tap while the share sheet opens shares nothing more', async () => {
+    dependencies.shareSheet.shareText.mockReturnValue(new Promise(() => {}));
+    await openSharePlans();
+
+    await pressButton('Share');
+    await pressButton('Share');
+
+    expect(dependencies.shareSheet.shareText).toHaveBeenCalledTimes(1);
+});
+
 test('a failed print is reported', async () => {
     dependencies.printer.printHtml.mockRejectedValue(new Error('Printing job failed'));
     await openSharePlans();
@@ -128,7 +138,7 @@ test('a failed print is reported', async () => {
     expect(screen.getByText('Could not print. Please try again.')).toBeOnTheScreen();
 });
 
-test('with no plan ticked there is nothing to send', async () => {
+test('with no plan checked there is nothing to send', async () => {
     insertTestGoal(dependencies.database);
     await openClient(dependencies, 'Share plans');
 
