@@ -1,7 +1,5 @@
-import { format } from 'date-fns/format';
 import { z } from 'zod';
 import { MAX_SLEEP_HOURS, SLEEP_HOURS_STEP } from '@/constants/limits';
-import { toLocalDate } from './dates';
 import { calendarDateSchema, idSchema, instantSchema, multilineSchema, toOptional } from './fieldSchemas';
 import type { Metric } from './scores';
 
@@ -23,8 +21,3 @@ export const checkInSchema = z.object({
 export type CheckIn = z.infer<typeof checkInSchema>;
 
 export type CheckInScores = Pick<CheckIn, 'date' | Metric>;
-
-/** month is `YYYY-MM`. Returns "January", with the year when it differs from today's. */
-export function formatMonthHeading(month: string, today: string): string {
-    return format(toLocalDate(`${month}-01`), today.startsWith(month.slice(0, 4)) ? 'MMMM' : 'MMMM yyyy');
-}

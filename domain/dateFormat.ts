@@ -51,6 +51,11 @@ export function formatMonthAndYear(date: string): string {
     return format(toLocalDate(date), 'MMM yyyy');
 }
 
+/** month is `YYYY-MM`. Returns "January", with the year when it differs from today's. */
+export function formatMonthHeading(month: string, today: string): string {
+    return format(toLocalDate(`${month}-01`), today.startsWith(month.slice(0, 4)) ? 'MMMM' : 'MMMM yyyy');
+}
+
 /** "2:00 PM" or "14:00". */
 export function formatClockTime(clockTime: string, is24Hour: boolean): string {
     return is24Hour ? clockTime : format(toLocalDate('2000-01-01', clockTime), 'h:mm a');

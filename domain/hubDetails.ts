@@ -1,7 +1,7 @@
 import type { ClientSummary, HubSection } from './clientSummary';
 import { formatDay, formatInstant, type DateFormatContext } from './dateFormat';
 import { NOTE_FORMAT_LABELS, NOTE_STATE_LABELS } from './note';
-import { formatScoreLabel } from './scores';
+import { formatMetricScore } from './scores';
 import { createExcerpt, joinDetails } from './text';
 
 const MAX_DETAIL_LENGTH = 40;
@@ -28,10 +28,7 @@ export function formatSectionDetail(
         wrapEntries: summary.latestWrapEntryText,
         checkIns:
             checkIn &&
-            joinDetails([
-                formatDay(checkIn.date, context.today),
-                `Mood ${formatScoreLabel('mood', checkIn.mood)}`,
-            ]),
+            joinDetails([formatDay(checkIn.date, context.today), formatMetricScore('mood', checkIn.mood)]),
         copingTools: summary.latestCopingToolName,
         resources: summary.latestResourceProvider,
         appointments:

@@ -88,7 +88,7 @@ test('editing a step keeps its done state and sortOrder', () => {
     expect(listSteps()).toMatchObject([{ ...step, text: 'Call the DMV', updatedAt: LATER_INSTANT }]);
 });
 
-test('ticking a step records when it was done', () => {
+test('checking a step records when it was done', () => {
     const step = insertTestActionStep(database);
 
     setStepDone(database, step.id, true, LATER_INSTANT);
@@ -96,7 +96,7 @@ test('ticking a step records when it was done', () => {
     expect(listSteps()).toMatchObject([{ done: true, doneAt: LATER_INSTANT, updatedAt: LATER_INSTANT }]);
 });
 
-test('unticking a step clears doneAt', () => {
+test('unchecking a step clears doneAt', () => {
     const step = insertTestActionStep(database, { done: true, doneAt: TEST_NOW });
 
     setStepDone(database, step.id, false, LATER_INSTANT);

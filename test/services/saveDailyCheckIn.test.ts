@@ -27,7 +27,7 @@ function createContext() {
     return { database, now: TEST_NOW, createId: () => 'newId' };
 }
 
-test('another client’s check-in on the same date is left alone', () => {
+test('another client’s check-in on the same date is not changed', () => {
     const context = createContext();
     insertTestCheckIn(context.database, { clientId: 'otherClient', mood: 5 });
 

@@ -70,7 +70,7 @@ test('a move orders entries that share one sortOrder', () => {
     expect(listTriggerTexts(database)).toEqual(['A', 'C', 'B', 'D']);
 });
 
-test('moving a removed entry does not bring it back', () => {
+test('moving a removed entry does not restore it', () => {
     const { database, context, entries } = createPlan();
     removeWrapEntry(context, entries[1]);
 

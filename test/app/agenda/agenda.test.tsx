@@ -53,7 +53,7 @@ test('the card changes when the last appointment of the day has started', async 
     expect(screen.getByText('No more appointments today')).toBeOnTheScreen();
 });
 
-test('the card no longer counts a step that was ticked in the agenda', async () => {
+test('the card no longer counts a step that was checked in the agenda', async () => {
     await openAgenda();
     await pressControl('checkbox', /^Order my birth/);
 
@@ -98,7 +98,7 @@ test('Note log opens the note log', async () => {
     expect(screen.getByRole('radio', { name: /^This week/ })).toBeOnTheScreen();
 });
 
-test('a ticked step stays listed as done', async () => {
+test('a checked step stays listed as done', async () => {
     await openAgenda();
 
     await pressControl('checkbox', /^Order my birth/);
@@ -107,7 +107,7 @@ test('a ticked step stays listed as done', async () => {
     expect(screen.getByText('Done today')).toBeOnTheScreen();
 });
 
-test('a second tap reopens a ticked step', async () => {
+test('a second tap reopens a checked step', async () => {
     const { database } = await openAgenda();
     await pressControl('checkbox', /^Order my birth/);
 
@@ -117,7 +117,7 @@ test('a second tap reopens a ticked step', async () => {
     expect(screen.getByText('Overdue since yesterday')).toBeOnTheScreen();
 });
 
-test('ticking the last open step of a goal offers Mark achieved', async () => {
+test('checking the last open step of a goal offers Mark achieved', async () => {
     const { database } = await openAgenda((database) =>
         insertTestActionStep(database, { dueDate: TEST_TODAY }),
     );

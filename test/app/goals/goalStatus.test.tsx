@@ -112,7 +112,7 @@ test('Back after Mark achieved still asks about typed changes', async () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('ticking the last step of a dropped goal offers nothing', async () => {
+test('checking the last step of a dropped goal offers nothing', async () => {
     await openGoalEditor({ status: 'dropped' }, [{}]);
 
     await pressControl('checkbox', /^Order my birth/);
