@@ -54,7 +54,7 @@ export function useNoteLog(filter: NoteLogFilter): UseInfiniteQueryResult<NoteLo
             lastPage.entries.length === NOTE_LOG_PAGE_SIZE ? lastOffset + NOTE_LOG_PAGE_SIZE : null,
         select: ({ pages }) => ({
             entries: pages.flatMap((page) => page.entries),
-            totals: pages[0]?.totals ?? null,
+            totals: (pages[0] as NoteLogPage).totals,
         }),
         subscribed: useIsFocused(),
         placeholderData: keepPreviousData,

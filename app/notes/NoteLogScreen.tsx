@@ -72,12 +72,7 @@ export function NoteLogScreen(): ReactNode {
                                 onChangeText={(text) => checkSearchLength(text) && setSearchText(text)}
                             />
                             <RowGroup>
-                                {totals && (
-                                    <NoteLogTotals
-                                        totals={totals}
-                                        rangeText={formatDateRange(range, today)}
-                                    />
-                                )}
+                                <NoteLogTotals totals={totals} rangeText={formatDateRange(range, today)} />
                                 <SwitchRow
                                     label="Drafts only"
                                     isOn={isDraftsOnly}

@@ -86,6 +86,11 @@ test.each([
     ['a\\b', 'a\\b', 'ab'],
     ["it's", 'It’s done', 'It seems done'],
     ['it’s', "It's done", 'It seems done'],
+    ["we'll", 'We’ll call', 'We all call'],
+    ["'", 'We’ll call', 'We all call'],
+    ['eviction', 'EVICTION notice', 'Conviction'],
+    ['see 😀 vet', 'To see 😀 vets', 'To see vets'],
+    ['שלום', 'אמר שלום', 'אמר שלא'],
 ])('a search for %j matches %j and not %j', (searchTerm, matchingBody, otherBody) => {
     insertTestNote(database, { body: matchingBody });
     insertTestNote(database, { body: otherBody });
