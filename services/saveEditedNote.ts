@@ -11,7 +11,7 @@ interface NoteEdit {
 }
 
 /**
- * Stores and returns note. If its row was changed, finalized or deleted since expectedNote, the note is stored
+ * Stores note and returns its row. If its row was changed, finalized or deleted since expectedNote, the note is stored
  * under a new id, so that neither version is lost.
  */
 export function saveEditedNote(
@@ -27,5 +27,6 @@ export function saveEditedNote(
         updatedAt: now,
     };
     saveNote(database, savedNote);
-    return savedNote;
+    // SQLite can alter text, such as a lone surrogate, and the next call must not see that as a conflict.
+    return getNote(database, savedNote.id) as Note;
 }

@@ -58,6 +58,20 @@ test('backgrounding saves before the event handler returns', async () => {
     expect(listStoredNotes(database)).toMatchObject([{ body: 'We met.' }]);
 });
 
+test.each([
+    ['a byte order mark', '\uFEFFPasted'],
+    ['half of an emoji', 'Pasted \uD83D text'],
+])('text with %s, which the database stores differently, stays one note', async (_name, pastedText) => {
+    const { database, appLifecycle } = await openNewNote();
+    typeBody(pastedText);
+    await sendToBackground(appLifecycle);
+
+    typeBody(`${pastedText} and more`);
+    await sendToBackground(appLifecycle);
+
+    expect(listStoredNotes(database)).toMatchObject([{ body: expect.stringMatching(/Pasted.* and more/) }]);
+});
+
 test('typing, going Back at once and reopening shows the latest text', async () => {
     await openStoredNote();
     typeBody('Latest text');
