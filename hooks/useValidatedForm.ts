@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import {
     useForm,
     type DefaultValues,
@@ -9,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAnnounce } from './useAnnounce';
+import { useExclusiveAction } from './useExclusiveAction';
 
 export interface ValidatedForm<Input extends FieldValues, Output> extends UseFormReturn<
     Input,
@@ -35,20 +35,15 @@ export function useValidatedForm<Input extends FieldValues, Output>(
 ): ValidatedForm<Input, Output> {
     const announce = useAnnounce();
     const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-    const isSubmittingRef = useRef(false);
+    const runExclusively = useExclusiveAction();
 
-    async function submit(onValid: (values: Output) => Promise<void> | void): Promise<void> {
-        if (isSubmittingRef.current) {
-            return;
-        }
-        isSubmittingRef.current = true;
-        try {
-            await form.handleSubmit(onValid, (errors) => announce(listErrorMessages(errors).join('. ')))();
-        } catch {
+    function submit(onValid: (values: Output) => Promise<void> | void): Promise<void> {
+        const validateAndSubmit = form.handleSubmit(onValid, (errors) =>
+            announce(listErrorMessages(errors).join('. ')),
+        );
+        return runExclusively(validateAndSubmit).catch(() => {
             // The query client has reported the failed mutation.
-        } finally {
-            isSubmittingRef.current = false;
-        }
+        });
     }
 
     return { ...form, submit };
