@@ -15,18 +15,20 @@ function listCachedFiles(): File[] {
         .filter((entry) => entry instanceof File);
 }
 
+function removeFile(file: File): void {
+    try {
+        file.delete();
+    } catch {
+        // delete throws when the system has already purged the file.
+    }
+}
+
 function toBackupFile(file: File, name: string): BackupFile {
     return {
         name,
         sizeBytes: file.size,
         readBytes: () => file.bytes(),
-        remove() {
-            try {
-                file.delete();
-            } catch {
-                // delete throws when the system has already purged the file.
-            }
-        },
+        remove: () => removeFile(file),
     };
 }
 
@@ -45,7 +47,13 @@ export const nativeBackupFiles: BackupFiles = {
     writeExport(name, text) {
         const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
         file.create({ intermediates: true, overwrite: true });
-        file.write(text);
+        try {
+            file.write(text);
+        } catch (error) {
+            // On a full disk, the partial file would occupy the remaining space.
+            removeFile(file);
+            throw error;
+        }
         return {
             ...toBackupFile(file, name),
             share: () => shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' }),

@@ -15,7 +15,7 @@ export interface ExportFile extends BackupFile {
 export interface BackupFiles {
     /** Opens the system's file picker. Resolves null when the user cancels. */
     pickFile(): Promise<BackupFile | null>;
-    /** Writes text as UTF-8, overwriting an earlier export with that name. */
+    /** Writes text as UTF-8, overwriting an earlier export with that name. A failed write leaves no file. */
     writeExport(name: string, text: string): ExportFile;
     /** Deletes the exports and picked copies that were last written before cutoff. */
     removeFilesOlderThan(cutoff: Date): void;

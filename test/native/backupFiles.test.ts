@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { nativeBackupFiles } from '@/native/backupFiles';
@@ -105,6 +106,15 @@ test('a second export with one name overwrites the first', async () => {
     const file = nativeBackupFiles.writeExport('backup.json', 'second');
 
     expect(String(await file.readBytes())).toBe('second');
+});
+
+test('a failed write leaves no partial file', () => {
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+        throw new Error('ENOSPC');
+    });
+
+    expect(() => nativeBackupFiles.writeExport('backup.json', '{}')).toThrow('ENOSPC');
+    expect(mockFiles.size).toBe(0);
 });
 
 test('an export is shared as JSON and stays on disk for the receiving app', async () => {
