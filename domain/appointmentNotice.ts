@@ -1,4 +1,4 @@
-/** What the worker is told after a save that stored the appointment but left something undone. */
+/** The outcome of a save that stored the appointment but did not fully set up its reminder or calendar event. */
 export type AppointmentNotice =
     | 'notificationsDenied'
     | 'reminderPassed'
@@ -20,3 +20,7 @@ export const APPOINTMENT_NOTICE_MESSAGES: Record<AppointmentNotice, string> = {
     calendarFailed:
         'Saved in Evenstep only, because the calendar did not accept the event. Use Edit to try again.',
 };
+
+export function formatSavedWithNotices(notices: AppointmentNotice[]): string {
+    return ['Appointment saved.', ...notices.map((notice) => APPOINTMENT_NOTICE_MESSAGES[notice])].join(' ');
+}

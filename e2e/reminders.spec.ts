@@ -2,7 +2,7 @@ import { expect, test, type Preview } from './support/preview';
 
 async function enterAppointment(preview: Preview) {
     await preview.openClient('Jo P.', 'Appointments');
-    await preview.pressButton('Add appointment');
+    await preview.pressButton('Add Appointment');
     await preview.enterText('Title', 'Housing interview');
     await preview.pickDateTime('Time', '11:41');
 }

@@ -11,6 +11,7 @@ import {
     toAppointmentFormValues,
     type AppointmentFormValues,
 } from '@/domain/appointmentForm';
+import { formatSavedWithNotices } from '@/domain/appointmentNotice';
 import type { Client } from '@/domain/client';
 import { useScheduleAppointment, useSourceAppointment } from '@/hooks/useAppointments';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -50,6 +51,11 @@ function AppointmentForm(props: AppointmentFormProps): ReactNode {
             id: appointmentId,
             clientId: client.id,
         });
+        // After Back during the save, no detail screen opens to show the notices as banners.
+        if (!navigation.isFocused() && notices.length > 0) {
+            showToast(formatSavedWithNotices(notices), { isError: true });
+            return;
+        }
         const params = { appointmentId, notices };
         showToast('Appointment saved');
         leaveScreen(() =>

@@ -30,7 +30,7 @@ export function AppointmentListScreen({ navigation, route }: ScreenProps<'Appoin
     const now = useNow();
     const dateFormatContext = useDateFormatContext();
     const addAction = {
-        label: 'Add appointment',
+        label: 'Add Appointment',
         onPress: () => navigation.navigate('AppointmentForm', { clientId }),
     };
 

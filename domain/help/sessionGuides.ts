@@ -113,7 +113,7 @@ export const APPOINTMENTS_GUIDE: Guide = {
         {
             heading: 'Book a visit',
             steps: [
-                'Open the client, tap Appointments, then Add appointment.',
+                'Open the client, tap Appointments, then Add Appointment.',
                 'Give it a title, a date and a time.',
                 'Choose a reminder, and whether to add it to the phone’s calendar.',
                 'Tap Save appointment. Allow notifications if the phone asks.',

@@ -14,7 +14,7 @@ export const appointmentsTour: Tour = async (preview) => {
     await preview.open({ dataset: 'sample', permissions: 'denied' });
     await preview.openClient('Jo P.', 'Appointments');
     await preview.inspect('appointment-list-empty');
-    await preview.pressButton('Add appointment');
+    await preview.pressButton('Add Appointment');
     await preview.pressButton('Save appointment');
     await preview.inspect('appointment-form-error');
     await preview.enterText('Title', 'Housing interview');

@@ -20,7 +20,7 @@ import { openClient } from '../../support/renderApp';
 
 async function enterNewAppointment(dependencies = createDependenciesWithClient()) {
     await openClient(dependencies, 'Appointments');
-    await pressButton('Add appointment');
+    await pressButton('Add Appointment');
     await enterText('Title', 'Housing interview');
     return dependencies;
 }
@@ -172,6 +172,21 @@ test('Back with unsaved changes asks first', async () => {
     await goBack();
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Back in the middle of a save still says that the reminder will not arrive', async () => {
+    const { reminders } = await enterNewAppointment();
+    reminders.permission.status = 'denied';
+    let resolveCanRequest;
+    jest.spyOn(reminders, 'canRequestPermission').mockReturnValueOnce(
+        new Promise((resolve) => (resolveCanRequest = resolve)),
+    );
+    await pressButton('Save appointment');
+
+    await goBack();
+    await applyExternalChange(() => resolveCanRequest(false));
+
+    expect(screen.getByText(/^Appointment saved\. Notifications are off/)).toBeOnTheScreen();
 });
 
 test('Back after a save shows the appointment in the list', async () => {
