@@ -13,7 +13,6 @@ import {
 } from '@/domain/recordSet';
 import type { Database, SqlValue } from '@/types/database';
 import { createUpsertSql, toSqlValue, type Row } from './rows';
-import { runInTransaction } from './transaction';
 
 const ROWS_PER_STATEMENT = 100;
 
@@ -74,13 +73,8 @@ function upsertRecords(database: Database, table: RecordType, records: AnyRecord
  * Inserts or overwrites each record by id, final notes included. The caller validates records and opens the
  * transaction: a nested savepoint journals each rewritten page again, which triples the time of a large replace.
  */
-export function upsertRecordSet(database: Database, records: RecordSet): void {
-    RECORD_TYPES.forEach((table) => upsertRecords(database, table, records[table]));
-}
-
-/** upsertRecordSet in a transaction of its own. */
 export function saveRecordSet(database: Database, records: RecordSet): void {
-    runInTransaction(database, () => upsertRecordSet(database, records));
+    RECORD_TYPES.forEach((table) => upsertRecords(database, table, records[table]));
 }
 
 /** Call it inside a transaction. Children go first, so that no cascade has rows to look for. */

@@ -3,11 +3,10 @@ import {
     getAppointment,
     getAppointmentDetail,
     listAppointments,
-    listUpcomingAppointmentsWithEvents,
     type AppointmentDetail,
 } from '@/database/appointments';
 import type { Appointment } from '@/domain/appointment';
-import { rewriteCalendarEvents } from '@/services/appointmentDeviceItems';
+import { rewriteUpcomingEvents } from '@/services/appointmentDeviceItems';
 import { deleteAppointment } from '@/services/deleteAppointment';
 import {
     scheduleAppointment,
@@ -62,11 +61,5 @@ export function useDeleteAppointment(): UseMutationResult<Appointment[], Error, 
 }
 
 export function useRewriteUpcomingEvents(): UseMutationResult<Appointment[], Error, void> {
-    return useEventRemovingMutation(async (dependencies) => {
-        const now = dependencies.clock.getNow().toISOString();
-        return rewriteCalendarEvents(
-            dependencies,
-            listUpcomingAppointmentsWithEvents(dependencies.database, now),
-        );
-    });
+    return useEventRemovingMutation(rewriteUpcomingEvents);
 }

@@ -4,7 +4,7 @@ interface BusyTask {
     /** The message of the running task, or null. */
     busyMessage: string | null;
     /** Starts task after a frame with busyMessage has been drawn, because task blocks the JavaScript thread. */
-    runBusyTask: <Result>(message: string, task: () => Promise<Result>) => Promise<Result>;
+    runBusyTask: <Result>(message: string, task: () => Promise<Result> | Result) => Promise<Result>;
 }
 
 export function useBusyTask(): BusyTask {

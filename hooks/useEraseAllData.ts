@@ -10,7 +10,7 @@ import { useToast } from './useToast';
 interface EraseAction {
     busyMessage: string | null;
     /** Reports its own result and never rejects. */
-    erase: () => Promise<void>;
+    startErase: () => Promise<void>;
 }
 
 export function useEraseAllData(onErased: () => void): EraseAction {
@@ -41,12 +41,12 @@ export function useEraseAllData(onErased: () => void): EraseAction {
                 isError: true,
             });
         }
-        void showRemainingEvents(result.remainingEvents);
+        void showRemainingEvents(result.unremovedAppointments);
     }
 
     return {
         busyMessage,
-        erase: () =>
+        startErase: () =>
             runExclusively(async () => {
                 if (await reauthenticate('Unlock to erase all data')) {
                     await runBusyTask('Erasing…', eraseAndReport);

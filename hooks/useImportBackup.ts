@@ -6,7 +6,7 @@ import { formatReplaceWarning } from '@/domain/backup/importText';
 import { formatRejection } from '@/domain/backup/rejection';
 import { isDiskFullError } from '@/domain/errorMessages';
 import { importBackup, type CompletedImport } from '@/services/importBackup';
-import { reviewBackup, type BackupReview } from '@/services/reviewBackup';
+import { createReview, isReviewStale, reviewBackup, type BackupReview } from '@/services/reviewBackup';
 import { useBusyTask } from './useBusyTask';
 import { useConfirmation } from './useConfirmation';
 import { useDependencies } from './useDependencies';
@@ -14,10 +14,14 @@ import { useExclusiveAction } from './useExclusiveAction';
 import { useReauthentication } from './useReauthentication';
 import { useRemainingEventsNotice } from './useRemainingEventsNotice';
 
+const REVIEW_BUSY_MESSAGE = 'Checking the file…';
+const STALE_REVIEW_MESSAGE =
+    'Not imported: your records changed after this file was checked. Read what each choice does now, then choose again.';
+
 type ImportState =
     | { status: 'initial' }
     | { status: 'refused'; message: string }
-    | (BackupReview & { writeErrorMessage?: string })
+    | (BackupReview & { errorMessage?: string })
     | CompletedImport;
 
 interface ImportFlow {
@@ -53,7 +57,7 @@ export function useImportBackup(onImported: () => void): ImportFlow {
         try {
             const file = await dependencies.backupFiles.pickFile();
             if (file) {
-                await runBusyTask('Checking the file…', async () => {
+                await runBusyTask(REVIEW_BUSY_MESSAGE, async () => {
                     const result = await reviewBackup(dependencies, file);
                     setState(
                         result.status === 'reviewed'
@@ -89,12 +93,24 @@ export function useImportBackup(onImported: () => void): ImportFlow {
             }
             onImported();
             setState(result);
-            void showRemainingEvents(result.remainingEvents);
-        } catch (error) {
-            setState({ ...review, writeErrorMessage: getImportErrorMessage(error) });
+            void showRemainingEvents(result.unremovedAppointments);
         } finally {
             // The mutation's variables hold every record of the file.
             reset();
+        }
+    }
+
+    async function confirmAndImport(review: BackupReview, mode: ImportMode): Promise<void> {
+        try {
+            if (isReviewStale(dependencies, review)) {
+                await runBusyTask(REVIEW_BUSY_MESSAGE, () =>
+                    setState({ ...createReview(dependencies, review), errorMessage: STALE_REVIEW_MESSAGE }),
+                );
+            } else if (mode === 'merge' || (await confirmReplace(review))) {
+                await runBusyTask('Importing your backup…', () => writeBackup(review, mode));
+            }
+        } catch (error) {
+            setState({ ...review, errorMessage: getImportErrorMessage(error) });
         }
     }
 
@@ -102,11 +118,6 @@ export function useImportBackup(onImported: () => void): ImportFlow {
         state,
         busyMessage,
         chooseFile: () => runExclusively(pickAndReview),
-        startImport: (review, mode) =>
-            runExclusively(async () => {
-                if (mode === 'merge' || (await confirmReplace(review))) {
-                    await runBusyTask('Importing your backup…', () => writeBackup(review, mode));
-                }
-            }),
+        startImport: (review, mode) => runExclusively(() => confirmAndImport(review, mode)),
     };
 }

@@ -1,4 +1,5 @@
 /** Keeps reminders and calendar events, which live outside SQLite, consistent with changes to many appointments. */
+import { listUpcomingAppointmentsWithEvents } from '@/database/appointments';
 import type { Appointment } from '@/domain/appointment';
 import type { Dependencies } from '@/types/dependencies';
 import { attachCalendarEvent, detachCalendarEvent, removeCalendarEvent } from './calendarEvents';
@@ -24,24 +25,41 @@ export async function removeDeviceItems(
     return unremovedAppointments;
 }
 
+async function replaceEvents(
+    dependencies: Dependencies,
+    appointments: Appointment[],
+): Promise<Appointment[]> {
+    const unremovedAppointments: Appointment[] = [];
+    for (const appointment of appointments) {
+        if (!(await detachCalendarEvent(dependencies, appointment.id))) {
+            unremovedAppointments.push(appointment);
+        }
+        await attachCalendarEvent(dependencies, appointment);
+    }
+    return unremovedAppointments;
+}
+
 /**
- * Replaces the calendar event of each stored appointment that has one, and stores the new id. Returns those whose
- * old event could not be removed. Never prompts or rejects.
+ * Replaces the calendar event of each stored appointment and stores the new id. Returns those whose old event could
+ * not be removed. Never prompts or rejects.
  */
 export function rewriteCalendarEvents(
     dependencies: Dependencies,
     appointments: Appointment[],
 ): Promise<Appointment[]> {
-    return runSerially(dependencies.calendar, async () => {
-        const unremovedAppointments: Appointment[] = [];
-        for (const appointment of appointments.filter(({ calendarEventId }) => calendarEventId !== null)) {
-            if (!(await detachCalendarEvent(dependencies, appointment.id))) {
-                unremovedAppointments.push(appointment);
-            }
-            await attachCalendarEvent(dependencies, appointment);
-        }
-        return unremovedAppointments;
-    });
+    return runSerially(dependencies.calendar, () => replaceEvents(dependencies, appointments));
+}
+
+/** rewriteCalendarEvents for every upcoming appointment that has an event. Call it when showAppointmentDetails changes. */
+export function rewriteUpcomingEvents(dependencies: Dependencies): Promise<Appointment[]> {
+    const { calendar, database, clock } = dependencies;
+    // Listed inside the task: while an earlier task replaces an event, its calendarEventId is null.
+    return runSerially(calendar, () =>
+        replaceEvents(
+            dependencies,
+            listUpcomingAppointmentsWithEvents(database, clock.getNow().toISOString()),
+        ),
+    );
 }
 
 /** Cancels every pending reminder and dismisses every delivered one. Never rejects. */

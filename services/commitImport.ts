@@ -1,7 +1,7 @@
-import { deleteAllRecords, getRecordSet, upsertRecordSet } from '@/database/recordSet';
+import { deleteAllRecords, getRecordSet, saveRecordSet } from '@/database/recordSet';
 import { getSettings, updateSettings } from '@/database/settings';
 import type { Appointment } from '@/domain/appointment';
-import { listOutdatedEvents } from '@/domain/backup/appointmentLinks';
+import { listOutdatedEvents } from '@/domain/backup/appointmentDeviceIds';
 import type { Backup } from '@/domain/backup/backupFile';
 import {
     planMerge,
@@ -22,6 +22,8 @@ export interface CommittedImport {
     summary: ImportSummary;
     removedAppointments: Appointment[];
     appointmentsWithOutdatedEvents: Appointment[];
+    /** Whether showAppointmentDetails changed. */
+    hasDetailSettingChanged: boolean;
 }
 
 function commitReplace(dependencies: ImportDependencies, backup: Backup): CommittedImport {
@@ -30,18 +32,15 @@ function commitReplace(dependencies: ImportDependencies, backup: Backup): Commit
     const { records, changes } = planReplace(phoneRecords, backup.records);
     commitRecordChange(dependencies, ({ database }) => {
         deleteAllRecords(database);
-        upsertRecordSet(database, records);
+        saveRecordSet(database, records);
         updateSettings(database, backup.settings);
     });
     return {
         status: 'committed',
         summary: summarizeChanges(changes),
         removedAppointments: changes.removed.appointments,
-        appointmentsWithOutdatedEvents: listOutdatedEvents(
-            phoneRecords.appointments,
-            records.appointments,
-            showAppointmentDetails !== backup.settings.showAppointmentDetails,
-        ),
+        appointmentsWithOutdatedEvents: listOutdatedEvents(phoneRecords.appointments, records.appointments),
+        hasDetailSettingChanged: showAppointmentDetails !== backup.settings.showAppointmentDetails,
     };
 }
 
@@ -55,19 +54,16 @@ function commitMerge(dependencies: ImportDependencies, backup: Backup): Committe
     const summary = summarizeChanges(plan.changes);
     if (sumRecordCounts(summary.counts.added) + sumRecordCounts(summary.counts.updated) > 0) {
         commitRecordChange(dependencies, ({ database }) => {
-            upsertRecordSet(database, added);
-            upsertRecordSet(database, updated);
+            saveRecordSet(database, added);
+            saveRecordSet(database, updated);
         });
     }
     return {
         status: 'committed',
         summary,
         removedAppointments: [],
-        appointmentsWithOutdatedEvents: listOutdatedEvents(
-            phoneRecords.appointments,
-            updated.appointments,
-            false,
-        ),
+        appointmentsWithOutdatedEvents: listOutdatedEvents(phoneRecords.appointments, updated.appointments),
+        hasDetailSettingChanged: false,
     };
 }
 

@@ -7,7 +7,7 @@ import { removeAllReminders, removeDeviceItems } from './appointmentDeviceItems'
 export interface EraseResult {
     areCachedFilesRemoved: boolean;
     /** The appointments whose calendar event could not be removed. */
-    remainingEvents: Appointment[];
+    unremovedAppointments: Appointment[];
 }
 
 function removeCachedFiles(backupFiles: BackupFiles): boolean {
@@ -26,6 +26,6 @@ export async function eraseAllData(dependencies: Dependencies): Promise<EraseRes
     await removeAllReminders(dependencies);
     return {
         areCachedFilesRemoved,
-        remainingEvents: await removeDeviceItems(dependencies, calendarAppointments),
+        unremovedAppointments: await removeDeviceItems(dependencies, calendarAppointments),
     };
 }

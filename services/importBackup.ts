@@ -3,7 +3,7 @@ import type { Backup } from '@/domain/backup/backupFile';
 import type { ImportMode, ImportSummary } from '@/domain/backup/importPlan';
 import type { MergeRefused } from '@/domain/backup/mergeRecordSets';
 import type { Dependencies } from '@/types/dependencies';
-import { removeDeviceItems, rewriteCalendarEvents } from './appointmentDeviceItems';
+import { removeDeviceItems, rewriteCalendarEvents, rewriteUpcomingEvents } from './appointmentDeviceItems';
 import { commitImport } from './commitImport';
 
 export interface CompletedImport {
@@ -11,7 +11,7 @@ export interface CompletedImport {
     mode: ImportMode;
     summary: ImportSummary;
     /** The appointments whose old calendar event could not be removed. */
-    remainingEvents: Appointment[];
+    unremovedAppointments: Appointment[];
 }
 
 /** Reminders and calendar events change only after the commit, so a rejection leaves them as they were. */
@@ -25,9 +25,10 @@ export async function importBackup(
         return result;
     }
     // removeDeviceItems also syncs the reminders of every stored appointment.
-    const remainingEvents = [
+    const unremovedAppointments = [
         ...(await removeDeviceItems(dependencies, result.removedAppointments)),
         ...(await rewriteCalendarEvents(dependencies, result.appointmentsWithOutdatedEvents)),
+        ...(result.hasDetailSettingChanged ? await rewriteUpcomingEvents(dependencies) : []),
     ];
-    return { status: 'imported', mode, summary: result.summary, remainingEvents };
+    return { status: 'imported', mode, summary: result.summary, unremovedAppointments };
 }

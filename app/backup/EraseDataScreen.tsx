@@ -12,7 +12,7 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>): React
     const query = useScreenQuery(['recordCounts'], countStoredRecords);
     const [confirmationText, setConfirmationText] = useState('');
     const discardCachedRecords = useDiscardCachedRecords();
-    const { busyMessage, erase } = useEraseAllData(() => {
+    const { busyMessage, startErase } = useEraseAllData(() => {
         discardCachedRecords();
         navigation.reset({ index: 0, routes: [{ name: 'Caseload' }] });
     });
@@ -27,7 +27,7 @@ export function EraseDataScreen({ navigation }: ScreenProps<'EraseData'>): React
                     counts={counts}
                     confirmationText={confirmationText}
                     onChangeText={setConfirmationText}
-                    onErase={erase}
+                    onErase={startErase}
                 />
             )}
         </QueryBoundary>

@@ -27,7 +27,7 @@ export function ImportBackupScreen({ navigation, route }: ScreenProps<'ImportBac
             return (
                 <ImportReview
                     review={state}
-                    errorMessage={state.writeErrorMessage}
+                    errorMessage={state.errorMessage}
                     onImport={(mode) => startImport(state, mode)}
                     onChooseFile={chooseFile}
                 />

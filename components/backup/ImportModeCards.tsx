@@ -53,8 +53,8 @@ export function MergeCard({ review: { merge, isPhoneEmpty }, onPress }: ModeCard
 
 export function ReplaceCard({ review: { replace, isPhoneEmpty }, onPress }: ModeCardProps): ReactNode {
     const losses = describeReplaceLosses(replace);
-    const harmlessVariant = isPhoneEmpty ? 'primary' : 'secondary';
-    const harmlessLine = isPhoneEmpty
+    const losslessVariant = isPhoneEmpty ? 'primary' : 'secondary';
+    const losslessLine = isPhoneEmpty
         ? 'This phone has no records, so nothing will be removed.'
         : 'Every record on this phone is in the backup, so nothing will be removed.';
     return (
@@ -63,11 +63,11 @@ export function ReplaceCard({ review: { replace, isPhoneEmpty }, onPress }: Mode
             tone={losses.length > 0 ? 'danger' : 'accent'}
             title="Use only the backup"
             detail="Its records and settings take the place of those on this phone."
-            lines={losses.length > 0 ? losses : [harmlessLine]}
+            lines={losses.length > 0 ? losses : [losslessLine]}
         >
             <AppButton
                 label="Replace"
-                variant={losses.length > 0 ? 'dangerSoft' : harmlessVariant}
+                variant={losses.length > 0 ? 'dangerSoft' : losslessVariant}
                 onPress={onPress}
             />
         </ModeCard>

@@ -1,6 +1,6 @@
 import type { Client } from '../client';
 import { countRecords, type RecordCounts, type RecordSet } from '../recordSet';
-import { keepAppointmentLinks } from './appointmentLinks';
+import { copyAppointmentDeviceIds } from './appointmentDeviceIds';
 import { mergeRecordSets, type MergeRefused } from './mergeRecordSets';
 import { compareRecordSets, type RecordChanges } from './recordChanges';
 
@@ -24,7 +24,7 @@ function createPlan(phoneRecords: RecordSet, records: RecordSet): ImportPlan {
 }
 
 export function planReplace(phoneRecords: RecordSet, fileRecords: RecordSet): ImportPlan {
-    return createPlan(phoneRecords, keepAppointmentLinks(phoneRecords, fileRecords));
+    return createPlan(phoneRecords, copyAppointmentDeviceIds(phoneRecords, fileRecords));
 }
 
 export function planMerge(

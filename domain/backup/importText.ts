@@ -1,4 +1,4 @@
-/** What the import screen says that each mode will do. */
+/** The user messages that describe the effect of each import mode. */
 import { sumRecordCounts, type RecordCounts } from '../recordSet';
 import { formatCount, formatList } from '../text';
 import type { ImportSummary } from './importPlan';

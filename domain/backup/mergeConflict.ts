@@ -1,4 +1,4 @@
-/** Why a valid backup cannot be merged with this phone's records, and the words that tell the user. */
+/** The conflicts that prevent merging a valid backup, and their user messages. */
 import { MAX_MULTILINE_LENGTH } from '@/constants/limits';
 import { checkInSchema } from '../checkIn';
 import { formatFullDate } from '../dateFormat';

@@ -1,10 +1,10 @@
 import type { RecordSet } from '../recordSet';
-import { adoptPhonePlans } from './adoptPhonePlans';
-import { keepAppointmentLinks } from './appointmentLinks';
+import { copyAppointmentDeviceIds } from './appointmentDeviceIds';
 import { mergeById, selectLaterRecord } from './mergeById';
 import { mergeCheckIns } from './mergeCheckIns';
 import { findIdentityConflict, findNoteLengthConflict, type MergeConflict } from './mergeConflict';
 import { mergeNotes } from './mergeNotes';
+import { remapPlanIds } from './remapPlanIds';
 
 export type MergeRefused = { status: 'conflict'; conflict: MergeConflict };
 export type MergeResult = { status: 'merged'; records: RecordSet } | MergeRefused;
@@ -32,16 +32,16 @@ export function mergeRecordSets(
     fileRecords: RecordSet,
     createId: () => string,
 ): MergeResult {
-    const adoptedRecords = keepAppointmentLinks(phoneRecords, adoptPhonePlans(phoneRecords, fileRecords));
-    // Plans are compared under the file's ids, and their entries under the adopted ones.
+    const remappedRecords = copyAppointmentDeviceIds(phoneRecords, remapPlanIds(phoneRecords, fileRecords));
+    // Plans are compared under the file's ids, and their entries under the remapped ones.
     const identityConflict = findIdentityConflict(phoneRecords, {
-        ...adoptedRecords,
+        ...remappedRecords,
         wrapPlans: fileRecords.wrapPlans,
     });
     if (identityConflict) {
         return { status: 'conflict', conflict: identityConflict };
     }
-    const records = combineRecordSets(phoneRecords, adoptedRecords, createId);
+    const records = combineRecordSets(phoneRecords, remappedRecords, createId);
     const lengthConflict = findNoteLengthConflict(records);
     return lengthConflict ? { status: 'conflict', conflict: lengthConflict } : { status: 'merged', records };
 }

@@ -1,4 +1,4 @@
-/** Why a file is not imported, and the words that tell the user. */
+/** The causes for rejecting a backup file, and their user messages. */
 import type { z } from 'zod';
 import { MAX_BACKUP_MEGABYTES } from '@/constants/backup';
 import type { RecordType } from '../recordSet';

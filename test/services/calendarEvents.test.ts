@@ -1,5 +1,6 @@
 import { deleteAppointmentRecord, getAppointment } from '@/database/appointments';
-import { rewriteCalendarEvents } from '@/services/appointmentDeviceItems';
+import { updateSettings } from '@/database/settings';
+import { rewriteCalendarEvents, rewriteUpcomingEvents } from '@/services/appointmentDeviceItems';
 import { deleteAppointment } from '@/services/deleteAppointment';
 import { scheduleAppointment } from '@/services/scheduleAppointment';
 import {
@@ -7,6 +8,7 @@ import {
     createDependenciesWithClient,
     getInstantInHours,
     insertAppointmentWithEvent,
+    listTitles,
 } from '../fixtures/appointments';
 import { HOUR_MS, TEST_NOW } from '../fixtures/time';
 import { countRows } from '../support/database';
@@ -111,6 +113,24 @@ test('two overlapping rewrites leave one event', async () => {
     ]);
 
     expect(dependencies.calendar.events.size).toBe(1);
+});
+
+test('hiding titles while an event is being rewritten with its title leaves no title', async () => {
+    const dependencies = createStoredEvent();
+    const { calendar, database } = dependencies;
+    const { createEvent } = calendar;
+    let secondRewrite;
+    jest.spyOn(calendar, 'createEvent').mockImplementationOnce((event) => {
+        updateSettings(database, { showAppointmentDetails: false });
+        secondRewrite = rewriteUpcomingEvents(dependencies);
+        return createEvent(event);
+    });
+    updateSettings(database, { showAppointmentDetails: true });
+
+    await rewriteUpcomingEvents(dependencies);
+    await secondRewrite;
+
+    expect(listTitles(calendar.events.values())).toEqual(['Appointment']);
 });
 
 test('a rewrite leaves updatedAt as it is', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { updateSettings } from '@/database/settings';
+import { commitRecordChange } from '@/services/commitRecordChange';
 import { createFakeDependencies } from '../../fakes/dependencies';
 import { BACKUP_TEXT, createBackupJson } from '../../fixtures/backup';
 import { insertTestClient, insertTestNote } from '../../fixtures/records';
@@ -128,6 +129,17 @@ test('Replace asks first, with the number of records that it removes', async () 
 
     expect(screen.getByText('This removes 2 records on this phone. It cannot be undone.')).toBeOnTheScreen();
     expect(findInaccessibleControls()).toEqual([]);
+});
+
+test('Replace does not remove a record that was added after the review without listing it first', async () => {
+    const dependencies = await openReview(createFakeDependencies());
+    commitRecordChange(dependencies, ({ database }) => insertTestClient(database));
+
+    await pressButton('Replace');
+    await waitForText(/^Not imported: your records changed/);
+
+    expect(screen.getByText('Clients removed: Marcus T.')).toBeOnTheScreen();
+    expect(countRows(dependencies.database, 'clients')).toBe(1);
 });
 
 test('cancelling the Replace confirmation changes nothing', async () => {

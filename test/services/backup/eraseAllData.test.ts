@@ -78,6 +78,9 @@ test('a cached file that cannot be removed is reported, and events are still rem
         throw new Error('EIO');
     };
 
-    expect(await eraseAllData(dependencies)).toEqual({ areCachedFilesRemoved: false, remainingEvents: [] });
+    expect(await eraseAllData(dependencies)).toEqual({
+        areCachedFilesRemoved: false,
+        unremovedAppointments: [],
+    });
     expect(dependencies.calendar.events.size).toBe(0);
 });

@@ -6,6 +6,7 @@ import { createFakeDependencies } from '../../fakes/dependencies';
 import { LATER_INSTANT, parseValidBackup } from '../../fixtures/backup';
 import { insertTestClient } from '../../fixtures/records';
 import { TEST_NOW } from '../../fixtures/time';
+import { HOUR_MS } from '../../fixtures/time';
 import { createPhoneWithRecords, failNoteWrites, getPhoneState } from '../../support/backup';
 
 function createBackupWithAppointment(changes) {
@@ -145,9 +146,9 @@ describe('replace', () => {
         const dependencies = await createPhoneWithRecords();
         dependencies.calendar.permission.status = 'denied';
 
-        const { remainingEvents } = await importBackup(dependencies, createEmptyBackup(), 'replace');
+        const { unremovedAppointments } = await importBackup(dependencies, createEmptyBackup(), 'replace');
 
-        expect(remainingEvents).toMatchObject([{ id: 'appointment-1' }]);
+        expect(unremovedAppointments).toMatchObject([{ id: 'appointment-1' }]);
     });
 
     test('a changed showAppointmentDetails rewrites events', async () => {
@@ -160,6 +161,17 @@ describe('replace', () => {
         expect([...dependencies.calendar.events.values()]).toMatchObject([
             { title: 'Appointment: Weekly visit' },
         ]);
+    });
+
+    test('a changed showAppointmentDetails adds no title to a past event', async () => {
+        const dependencies = await createPhoneWithRecords();
+        dependencies.clock.advance(365 * 24 * HOUR_MS);
+        const backup = parseValidBackup();
+        backup.settings.showAppointmentDetails = true;
+
+        await importBackup(dependencies, backup, 'replace');
+
+        expect([...dependencies.calendar.events.values()]).toMatchObject([{ title: 'Appointment' }]);
     });
 });
 

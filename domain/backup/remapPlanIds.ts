@@ -30,7 +30,7 @@ function appendEntries(phoneEntries: WrapEntry[], fileEntries: WrapEntry[]): Wra
  * Returns fileRecords with each WRAP plan renamed to the id of the same client's plan on the phone, so that
  * plans and entries can then be merged by id.
  */
-export function adoptPhonePlans(phoneRecords: RecordSet, fileRecords: RecordSet): RecordSet {
+export function remapPlanIds(phoneRecords: RecordSet, fileRecords: RecordSet): RecordSet {
     const phonePlanIdsByClient = new Map(phoneRecords.wrapPlans.map((plan) => [plan.clientId, plan.id]));
     const renamedPlanIds = new Map<string, string>();
     const wrapPlans = fileRecords.wrapPlans.map((plan) => {

@@ -1,9 +1,9 @@
-/** An appointment's links to this phone: its reminderId and calendarEventId. */
+/** An appointment's device ids: its reminderId and calendarEventId. */
 import type { Appointment } from '../appointment';
 import { indexById, type RecordSet } from '../recordSet';
 
-/** Returns fileRecords with the links that each appointment has on the phone. */
-export function keepAppointmentLinks(phoneRecords: RecordSet, fileRecords: RecordSet): RecordSet {
+/** Returns fileRecords with the device ids that each appointment has on the phone. */
+export function copyAppointmentDeviceIds(phoneRecords: RecordSet, fileRecords: RecordSet): RecordSet {
     const phoneAppointments = indexById(phoneRecords.appointments);
     const appointments = fileRecords.appointments.map((appointment) => {
         const phoneAppointment = phoneAppointments.get(appointment.id);
@@ -22,16 +22,13 @@ export function keepAppointmentLinks(phoneRecords: RecordSet, fileRecords: Recor
 export function listOutdatedEvents(
     oldAppointments: Appointment[],
     newAppointments: Appointment[],
-    hasDetailSettingChanged: boolean,
 ): Appointment[] {
     const oldAppointmentsById = indexById(oldAppointments);
     return newAppointments.filter(({ id, calendarEventId, startsAt, title }) => {
         const oldAppointment = oldAppointmentsById.get(id);
         return (
             calendarEventId !== null &&
-            (hasDetailSettingChanged ||
-                startsAt !== oldAppointment?.startsAt ||
-                title !== oldAppointment.title)
+            (startsAt !== oldAppointment?.startsAt || title !== oldAppointment.title)
         );
     });
 }
