@@ -9,6 +9,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { useIsLargeText } from '@/hooks/useTextScale';
 import { useDateFormatContext } from '@/hooks/useTime';
 import type { DateTimePickerProps } from '@/types/device';
+import { AppButton } from '../ui/AppButton';
 import { FieldButton } from '../ui/FieldButton';
 import { IconButton } from '../ui/IconButton';
 import { usePickerState } from './usePickerState';
@@ -37,6 +38,7 @@ export function DateTimeInput({
     const { isOpen, openPicker, closePicker } = usePickerState();
     const isLargeText = useIsLargeText();
     const { mode, label } = pickerProps;
+    const clearLabel = `Clear ${label.toLowerCase()}`;
     const isDate = mode === 'date';
 
     function formatValue(): string {
@@ -56,9 +58,18 @@ export function DateTimeInput({
                 icon={isDate ? Calendar : Clock}
                 onPress={openPicker}
             />
-            {onClear && value !== null && (
-                <IconButton label={`Clear ${label.toLowerCase()}`} icon={X} color="muted" onPress={onClear} />
-            )}
+            {onClear &&
+                value !== null &&
+                (isLargeText ? (
+                    <AppButton
+                        label="Clear"
+                        accessibilityLabel={clearLabel}
+                        variant="plain"
+                        onPress={onClear}
+                    />
+                ) : (
+                    <IconButton label={clearLabel} icon={X} color="muted" onPress={onClear} />
+                ))}
             {isOpen && (
                 <DateTimePicker
                     {...pickerProps}

@@ -6,7 +6,6 @@ import { useFontScale } from '@/hooks/useTextScale';
 import { useTheme } from '@/hooks/useTheme';
 import { useIsLocked } from '@/stores/lockStore';
 import { FieldButton } from '../ui/FieldButton';
-import { REGULAR_FONT_FAMILY } from '../ui/fonts';
 import type { OptionControlProps } from '../ui/SegmentedControl';
 import { PickerDialog } from './PickerDialog';
 import { usePickerState } from './usePickerState';
@@ -96,7 +95,6 @@ function DropdownPicker<Value extends string>({
                             value={option}
                             label={optionLabels[option]}
                             color={colors.foreground}
-                            fontFamily={REGULAR_FONT_FAMILY}
                         />
                     ))}
                 </Picker>

@@ -40,7 +40,7 @@ export function SearchBox({ label, value, onChangeText }: SearchBoxProps): React
                     returnKeyType="search"
                     value={value}
                     onChangeText={(text) => onChangeText(sanitizeInputText(text, false))}
-                    className="min-h-12 min-w-0 flex-1 px-2.5 font-normal text-base text-foreground"
+                    className="min-h-12 min-w-0 flex-1 px-2.5 font-normal text-[length:var(--text-base)] text-foreground"
                 />
                 {value !== '' && (
                     <IconButton

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { sanitizeInputText } from '@/domain/text';
 import { joinClassNames } from './classNames';
 
-/** Keeps record text out of autofill stores and Android's keyboard suggestions from other apps. */
+/** Keeps record text out of the system's autofill. */
 export const PRIVATE_INPUT_PROPS = { autoComplete: 'off', importantForAutofill: 'no' } as const;
 
 export interface TextBoxProps extends Omit<InputProps, 'value' | 'onChangeText'> {
@@ -14,7 +14,10 @@ export interface TextBoxProps extends Omit<InputProps, 'value' | 'onChangeText'>
     ref?: Ref<TextInput>;
 }
 
-/** A bordered text input that grows with its text when multiline. It never cuts input: schemas report length. */
+/**
+ * A bordered input that wraps and grows with its text. It accepts line breaks only when multiline, and never cuts
+ * input: schemas report length.
+ */
 export function TextBox({
     label,
     onChangeText,
@@ -23,18 +26,22 @@ export function TextBox({
     className,
     ...inputProps
 }: TextBoxProps): ReactNode {
+    const isNumeric = inputProps.inputMode !== undefined;
     return (
         <Input
             {...PRIVATE_INPUT_PROPS}
             aria-label={label}
             isInvalid={isInvalid}
-            multiline={multiline}
-            scrollEnabled={multiline ? false : undefined}
+            multiline={!isNumeric}
+            scrollEnabled={false}
+            submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
             textAlignVertical={multiline ? 'top' : 'center'}
             returnKeyType={multiline ? 'default' : 'done'}
             onChangeText={(text) => onChangeText(sanitizeInputText(text, multiline))}
             className={joinClassNames(
-                'px-3.5 py-3 text-base',
+                'px-3.5 py-3',
+                // A line height shifts the text of a one-line input downward on iOS.
+                isNumeric ? 'text-[length:var(--text-base)]' : 'text-base',
                 isInvalid ? 'border-2 border-danger' : 'android:border android:border-field-border',
                 className,
             )}

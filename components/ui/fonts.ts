@@ -6,5 +6,4 @@ import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 /** Keyed by the family names that global.css uses. */
 export const FONT_ASSETS = { Figtree_400Regular, Figtree_500Medium, Figtree_600SemiBold, Figtree_700Bold };
 
-export const REGULAR_FONT_FAMILY: keyof typeof FONT_ASSETS = 'Figtree_400Regular';
 export const BOLD_FONT_FAMILY: keyof typeof FONT_ASSETS = 'Figtree_700Bold';
