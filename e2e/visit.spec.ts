@@ -83,3 +83,12 @@ test('saving an invalid form scrolls its first error into view', async ({ page, 
 
     await expect(page.locator('#root').getByText('Display name is missing')).toBeInViewport();
 });
+
+test('in a wide window the content fills a centered, phone-sized frame', async ({ page, preview }) => {
+    await page.setViewportSize({ width: 1440, height: 900 });
+
+    await preview.open();
+
+    const filterBox = await preview.getControl('radiogroup', 'Client status').boundingBox();
+    expect(filterBox).toMatchObject({ x: (1440 - 358) / 2, width: 358 });
+});

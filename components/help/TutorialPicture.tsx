@@ -1,7 +1,6 @@
 import { VideoView } from 'expo-video';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { TUTORIAL_FRAME_SIZE } from '@/domain/help/tutorial';
 import { useHorizontalPadding } from '../shell/useContentPadding';
 import { TutorialPoster } from './TutorialPoster';
@@ -20,9 +19,9 @@ interface TutorialPictureProps {
 
 /** Hidden from assistive technology: the transcript has its content, and a tap only repeats the Play button. */
 export function TutorialPicture({ poster, playback }: TutorialPictureProps): ReactNode {
-    const frame = useSafeAreaFrame();
-    const contentWidth = frame.width - 2 * useHorizontalPadding();
-    const preferredWidth = Math.max(MIN_WIDTH, frame.height * WINDOW_HEIGHT_FRACTION * ASPECT_RATIO);
+    const windowSize = useWindowDimensions();
+    const contentWidth = windowSize.width - 2 * useHorizontalPadding();
+    const preferredWidth = Math.max(MIN_WIDTH, windowSize.height * WINDOW_HEIGHT_FRACTION * ASPECT_RATIO);
     return (
         <Pressable
             aria-hidden
