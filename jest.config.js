@@ -28,5 +28,7 @@ module.exports = {
     projects: [createProject('ios'), createProject('android')],
     // The first render in a worker transforms React Native, which takes minutes on a cold two-core machine.
     testTimeout: 180_000,
+    // The default leaves one core unused, which halves the speed of a two-core machine.
+    maxWorkers: '100%',
     workerIdleMemoryLimit: '2GB',
 };

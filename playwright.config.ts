@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
 const PREVIEW_PORT = 8082;
@@ -7,7 +8,7 @@ const PREVIEW_PORT = 8082;
 export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
-    workers: 2,
+    workers: Math.max(2, availableParallelism() - 1),
     timeout: 300_000,
     expect: { timeout: 15_000 },
     reporter: 'list',
