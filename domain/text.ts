@@ -14,7 +14,7 @@ export function formatList(items: string[]): string {
     return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
-export const DETAIL_SEPARATOR = ' · ';
+const DETAIL_SEPARATOR = ' · ';
 
 /** Joins the parts that are present into one detail line. */
 export function joinDetails(parts: (string | null | undefined | false)[]): string {

@@ -15,7 +15,7 @@ export interface ChoiceRequest<Value extends string = string> {
     cancelLabel?: string;
 }
 
-export interface ConfirmationRequest extends Omit<ChoiceRequest, 'choices'> {
+interface ConfirmationRequest extends Omit<ChoiceRequest, 'choices'> {
     confirmLabel: string;
     isDestructive?: boolean;
 }

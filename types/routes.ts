@@ -45,5 +45,5 @@ export type RootStackParamList = {
     Tutorial: { tutorialId: TutorialId };
 };
 
-export type RouteName = keyof RootStackParamList;
+type RouteName = keyof RootStackParamList;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { formatScoreLabel, METRIC_LABELS, SCORE_WORDS, type Metric } from '@/domain/scores';
 import { useFontScale, useIsLargeText } from '@/hooks/useTextScale';
 import { AppText } from '../ui/AppText';
@@ -29,7 +28,7 @@ interface ScoreButtonProps {
 /** The selected button has a ring as well as a fill. */
 export function ScoreButton({ metric, score, isSelected, onPress }: ScoreButtonProps): ReactNode {
     const isStacked = useIsLargeText();
-    const { width } = useSafeAreaFrame();
+    const { width } = useWindowDimensions();
     const fontScale = useFontScale();
     return (
         <Touchable

@@ -6,7 +6,7 @@ import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-export function FieldError({ message }: { message: string }): ReactNode {
+function FieldError({ message }: { message: string }): ReactNode {
     return (
         <View className="flex-row items-center gap-1.5">
             <Icon icon={CircleAlert} size={15} color="danger" />

@@ -1,7 +1,7 @@
 import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 /** Tuesday, 12 January 2027, 09:41 in Los Angeles. The page's clock runs on from here. */
-export const PREVIEW_NOW = '2027-01-12T17:41:00.000Z';
+const PREVIEW_NOW = '2027-01-12T17:41:00.000Z';
 
 const SCROLL_STEP = 500;
 const MAX_SCROLL_STEP_COUNT = 80;
