@@ -7,6 +7,7 @@ import { formatNoteWithDetails } from '@/domain/noteDetails';
 import { duplicateNote } from '@/domain/noteDraft';
 import { discardUnsavedChanges, type NoteEditorStore } from '@/stores/noteEditorStore';
 import { useConfirmation } from './useConfirmation';
+import { useConfirmedDelete } from './useConfirmedDelete';
 import { useDependencies } from './useDependencies';
 import type { SaveNote } from './useNoteAutosave';
 import { useRecordId } from './useRecordId';
@@ -34,6 +35,10 @@ export function useNoteActions(store: NoteEditorStore, saveEdits: SaveNote): Not
     const { copyText, shareText } = useTextActions();
     const duplicateId = useRecordId(undefined);
     const deleteMutation = useRecordMutation(({ database }, noteId: string) => deleteNote(database, noteId));
+    const deleteAfterConfirmation = useConfirmedDelete(deleteMutation, () => {
+        discardUnsavedChanges(store);
+        navigation.goBack();
+    });
     const duplicateMutation = useRecordMutation(({ database, now }, note: Note) =>
         saveNote(
             database,
@@ -77,22 +82,14 @@ export function useNoteActions(store: NoteEditorStore, saveEdits: SaveNote): Not
         }
     }
 
-    async function confirmDelete(): Promise<void> {
-        const isConfirmed = await requestConfirmation({
-            title: `Delete this ${store.getState().note.state} note?`,
+    function confirmDelete(): void {
+        const { id, state } = store.getState().note;
+        void deleteAfterConfirmation(id, {
+            title: `Delete this ${state} note?`,
             message: 'Its text and session details are removed from this phone. It cannot be undone.',
             confirmLabel: 'Delete note',
-            isDestructive: true,
+            successMessage: 'Note deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(store.getState().note.id, {
-                onSuccess: () => {
-                    discardUnsavedChanges(store);
-                    showToast('Note deleted');
-                    navigation.goBack();
-                },
-            });
-        }
     }
 
     return {
@@ -103,6 +100,6 @@ export function useNoteActions(store: NoteEditorStore, saveEdits: SaveNote): Not
         shareBody: requireWrittenText((note) => shareText(note.body)),
         createDuplicate: requireWrittenText(createDuplicate),
         confirmFinalize: requireWrittenText(confirmFinalize),
-        confirmDelete: () => void confirmDelete(),
+        confirmDelete,
     };
 }

@@ -9,15 +9,12 @@ import { ScrollScreen } from '@/components/shell/ScrollScreen';
 import type { Appointment } from '@/domain/appointment';
 import { formatDeleteWarning } from '@/domain/appointmentText';
 import { useAppointmentDetail, useDeleteAppointment } from '@/hooks/useAppointments';
-import { useConfirmation } from '@/hooks/useConfirmation';
-import { useToast } from '@/hooks/useToast';
+import { useConfirmedDelete } from '@/hooks/useConfirmedDelete';
 import type { ScreenProps } from '@/types/routes';
 
 export function AppointmentDetailScreen({ navigation, route }: ScreenProps<'AppointmentDetail'>): ReactNode {
     const { appointmentId, notices = [] } = route.params;
-    const showToast = useToast();
-    const { requestConfirmation } = useConfirmation();
-    const deleteMutation = useDeleteAppointment();
+    const deleteAfterConfirmation = useConfirmedDelete(useDeleteAppointment(), () => navigation.goBack());
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
     // A save or a tapped reminder reuses this screen with new params, and its banners are at the top.
@@ -25,21 +22,13 @@ export function AppointmentDetailScreen({ navigation, route }: ScreenProps<'Appo
         scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     }, [route.params]);
 
-    async function confirmDelete(appointment: Appointment): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmDelete(appointment: Appointment): Promise<void> {
+        return deleteAfterConfirmation(appointment.id, {
             title: 'Delete this appointment?',
             message: formatDeleteWarning(appointment),
             confirmLabel: 'Delete',
-            isDestructive: true,
+            successMessage: 'Appointment deleted',
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(appointment.id, {
-                onSuccess: () => {
-                    showToast('Appointment deleted');
-                    navigation.goBack();
-                },
-            });
-        }
     }
 
     return (

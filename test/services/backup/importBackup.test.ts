@@ -5,8 +5,7 @@ import { importBackup } from '@/services/importBackup';
 import { createFakeDependencies } from '../../fakes/dependencies';
 import { LATER_INSTANT, parseValidBackup } from '../../fixtures/backup';
 import { insertTestClient } from '../../fixtures/records';
-import { TEST_NOW } from '../../fixtures/time';
-import { HOUR_MS } from '../../fixtures/time';
+import { HOUR_MS, TEST_NOW } from '../../fixtures/time';
 import { createPhoneWithRecords, failNoteWrites, getPhoneState } from '../../support/backup';
 
 function createBackupWithAppointment(changes) {
