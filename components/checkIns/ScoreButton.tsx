@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { formatScoreLabel, METRIC_LABELS, SCORE_WORDS, type Metric } from '@/domain/scores';
 import { useFontScale, useIsLargeText } from '@/hooks/useTextScale';
 import { AppText } from '../ui/AppText';
