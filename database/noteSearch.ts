@@ -33,7 +33,7 @@ function selectRareSuffix(searchTerm: string): string {
 
 /**
  * LIKE attempts a match at each occurrence of its pattern's first character, so a prefilter that starts at a rare
- * letter halves the time. The prefilter accepts any character for an apostrophe, and the second LIKE is exact.
+ * letter is faster. The prefilter accepts any character for an apostrophe, and the second LIKE is exact.
  */
 export function createBodyCondition(searchTerm: string): SqlFragment {
     const normalizedTerm = normalizeApostrophes(searchTerm);
