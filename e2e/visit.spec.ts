@@ -92,3 +92,16 @@ test('in a wide window the content fills a centered, phone-sized frame', async (
     const filterBox = await preview.getControl('radiogroup', 'Client status').boundingBox();
     expect(filterBox).toMatchObject({ x: (1440 - 358) / 2, width: 358 });
 });
+
+test('a double tap leaves the dialog that it opens unanswered', async ({ page, preview }) => {
+    await preview.open();
+    await preview.openClient('Marcus T.', 'Edit');
+    const deleteButton = preview.getControl('button', 'Delete client');
+    await preview.scrollTo(deleteButton);
+    await page.clock.pauseAt('2027-01-12T18:00:00Z');
+
+    await deleteButton.dblclick({ force: true });
+    await page.clock.resume();
+
+    await expect(preview.getControl('heading', 'Delete Marcus T.?')).toBeVisible();
+});

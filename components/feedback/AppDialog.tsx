@@ -10,6 +10,7 @@ import { useDependencies } from '@/hooks/useDependencies';
 import { changeOpenDialogCount } from '@/stores/dialogStore';
 import { useIsLocked, useLockStore } from '@/stores/lockStore';
 import { AppText } from '../ui/AppText';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { useFadeAnimation } from './useFadeAnimation';
 
 interface AppDialogProps {
@@ -114,6 +115,7 @@ export function AppDialog({ onDismiss, ...bodyProps }: AppDialogProps): ReactNod
                         </Dialog.Content>
                     </Animated.View>
                 </KeyboardAvoidingView>
+                <DoubleTapBlocker />
             </Dialog.Portal>
         </Dialog>
     );
