@@ -8,7 +8,7 @@ import { QueryBoundary } from '@/components/shell/QueryBoundary';
 import { ScrollScreen } from '@/components/shell/ScrollScreen';
 import { AppButton } from '@/components/ui/AppButton';
 import { RECORD_ICONS } from '@/components/ui/recordIcons';
-import { formatDayWithWeekday, formatMonthAndYear } from '@/domain/dateFormat';
+import { formatDayWithWeekday, formatMonthHeading } from '@/domain/dateFormat';
 import { useClientNotes } from '@/hooks/useNotes';
 import { useDateFormatContext } from '@/hooks/useTime';
 import type { ScreenProps } from '@/types/routes';
@@ -25,7 +25,9 @@ export function NoteListScreen({ navigation, route }: ScreenProps<'NoteList'>): 
                     <ListScreen
                         subtitle={client.displayName}
                         floatingAction={addAction}
-                        sections={groupIntoSections(notes, (note) => formatMonthAndYear(note.sessionDate))}
+                        sections={groupIntoSections(notes, (note) =>
+                            formatMonthHeading(note.sessionDate.slice(0, 7), today),
+                        )}
                         getKey={(note) => note.id}
                         renderItem={(note) => (
                             <NoteRow
