@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { formatSectionCount, type ClientSummary, type HubSection } from '@/domain/clientSummary';
 import { formatSectionDetail } from '@/domain/hubDetails';
 import { formatNumber } from '@/domain/text';
@@ -25,7 +25,11 @@ interface HubSectionListProps {
     sections: HubSection[];
 }
 
-export function HubSectionList({ summary, sections }: HubSectionListProps): ReactNode {
+/** Memoized, because the hub re-renders each time a screen opens over it. */
+export const HubSectionList = memo(function HubSectionList({
+    summary,
+    sections,
+}: HubSectionListProps): ReactNode {
     const navigation = useNavigation();
     const dateFormatContext = useDateFormatContext();
     return (
@@ -46,4 +50,4 @@ export function HubSectionList({ summary, sections }: HubSectionListProps): Reac
             ))}
         </RowGroup>
     );
-}
+});
