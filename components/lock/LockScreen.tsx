@@ -19,8 +19,10 @@ export function LockScreen(): ReactNode {
     const [isPasscodeMissing, setIsPasscodeMissing] = useState(false);
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-    async function unlockApp(): Promise<void> {
-        setIsPasscodeMissing((await requestUnlock('Unlock Evenstep')) === 'noPasscode');
+    function unlockApp(): Promise<void> {
+        return requestUnlock('Unlock Evenstep').then((result) =>
+            setIsPasscodeMissing(result === 'noPasscode'),
+        );
     }
 
     // Toasts are hidden and silent while the app is locked, so this screen shows its own errors.
